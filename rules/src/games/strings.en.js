@@ -1,0 +1,13 @@
+export default {
+  sameTeam: 'Choose two different teams',
+  unannounced: 'To be announced',
+  undecided: 'To be decided',
+  status: {
+    scheduled: 'Scheduled',
+    in_progress: 'Live',
+    final: 'Final',
+    cancelled: 'Cancelled',
+    forfeit: 'Forfeit',
+    postponed: 'Postponed',
+  },
+};

@@ -1,0 +1,13 @@
+export default {
+  sameTeam: 'Elige dos equipos distintos',
+  unannounced: 'Por anunciar',
+  undecided: 'Por definir',
+  status: {
+    scheduled: 'Programado',
+    in_progress: 'En vivo',
+    final: 'Final',
+    cancelled: 'Cancelado',
+    forfeit: 'Incomparecencia',
+    postponed: 'Aplazado',
+  },
+};

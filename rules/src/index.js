@@ -1,0 +1,1 @@
+export { rankTeams } from './standings/index.js';

@@ -1,0 +1,2 @@
+export { isRegistrationOpen, isRosterOpen } from './registration.js';
+export { LEAGUE_STATUSES, PROGRAMS, newLeagueSchema } from './schemas.js';

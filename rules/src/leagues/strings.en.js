@@ -1,0 +1,1 @@
+export default { rosterLimits: 'The largest roster cannot be below the smallest' };

@@ -1,0 +1,14 @@
+import { ValidationError } from 'yup';
+
+/** Gives `{ value }` with unknown fields dropped, or `{ problems }`: the first phrase for each path. */
+export function check(schema, input) {
+  try {
+    return { value: schema.validateSync(input, { abortEarly: false, stripUnknown: true, disableStackTrace: true }) };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const found = error.inner.length ? error.inner : [error];
+    const problems = {};
+    for (const { path, errors } of found) problems[path ?? ''] ??= errors[0];
+    return { problems };
+  }
+}
