@@ -1,0 +1,3 @@
+import { mailCode } from './codes.js';
+
+export const jobs = { mailCode };

@@ -1,0 +1,1 @@
+export default { unknownSport: 'Choose one of the listed sports', log: { created: '{{actor}} created {{league}}' } };

@@ -1,0 +1,55 @@
+import { DAY_MS } from '@pinnie/rules/time';
+import { Logger, run } from 'graphile-worker';
+import mapValues from 'lodash/mapValues.js';
+
+const SWEEP_EVERY_MS = 20_000;
+const KEY_DAYS = 30;
+
+async function dropExpired({ db, clock }) {
+  const now = clock.now();
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where('createdAt', '<', new Date(now - KEY_DAYS * DAY_MS))
+    .execute();
+  await db.deleteFrom('rateLimits').where('resetsAt', '<', now).execute();
+  await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
+}
+
+export const sweepsOf = parts => ({ ...parts.features.sweeps, dropExpired });
+
+/** Every job and sweep as the queue wants it. Each is called with `(parts, payload)`. */
+export const taskListOf = parts =>
+  mapValues({ ...parts.features.jobs, ...sweepsOf(parts) }, task => async payload => void (await task(parts, payload)));
+
+/**
+ * Starts working the queue. A job held by a process that was killed stays locked for hours, so whatever must not be
+ * lost keeps its state in its own rows and has a sweep, which runs at start and every 20 seconds.
+ */
+export async function startJobs(parts) {
+  const runner = await run({
+    connectionString: parts.settings.databaseUrl,
+    maxPoolSize: 5,
+    concurrency: 5,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    taskList: taskListOf(parts),
+    logger: new Logger(() => (level, message) => level === 'error' && parts.log.error(message)),
+  });
+
+  const sweep = async () => {
+    try {
+      for (const name of Object.keys(sweepsOf(parts))) await runner.addJob(name, {}, { jobKey: name, maxAttempts: 1 });
+    } catch (error) {
+      parts.log.warn(`Sweeps were not queued: ${error.message}`);
+    }
+  };
+  await sweep();
+  const timer = setInterval(sweep, SWEEP_EVERY_MS);
+
+  return {
+    stop() {
+      clearInterval(timer);
+      return runner.stop();
+    },
+  };
+}

@@ -1,0 +1,15 @@
+export default {
+  noSession: 'Sign in to continue',
+  noSchool: 'Join a school first',
+  notAllowed: 'You are not allowed to do that',
+  notFound: 'We could not find that. It may have been removed.',
+  changedMeanwhile: 'Something changed at the same moment. Check and try again.',
+  keyReused: 'That Idempotency-Key was used for a different request',
+  unreadable: 'The request could not be read',
+  tooLarge: 'That is too large to send',
+  tooDeep: 'The request is nested too deeply',
+  tooOften_one: 'Too many tries. Try again in a minute.',
+  tooOften_other: 'Too many tries. Try again in {{count}} minutes.',
+  unavailable: 'Pinnie cannot reach its database. Try again in a moment.',
+  unexpected: 'Something went wrong on our side. Try again.',
+};

@@ -1,0 +1,15 @@
+export default {
+  noSession: 'Inicia sesión para continuar',
+  noSchool: 'Primero únete a una universidad',
+  notAllowed: 'No tienes permiso para hacer eso',
+  notFound: 'No lo encontramos. Puede que se haya eliminado.',
+  changedMeanwhile: 'Algo cambió al mismo tiempo. Revísalo e inténtalo de nuevo.',
+  keyReused: 'Esa Idempotency-Key se usó para otra solicitud',
+  unreadable: 'No se pudo leer la solicitud',
+  tooLarge: 'Es demasiado grande para enviarlo',
+  tooDeep: 'La solicitud tiene demasiados niveles',
+  tooOften_one: 'Demasiados intentos. Vuelve a probar en un minuto.',
+  tooOften_other: 'Demasiados intentos. Vuelve a probar en {{count}} minutos.',
+  unavailable: 'Pinnie no puede conectar con su base de datos. Inténtalo en un momento.',
+  unexpected: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+};
