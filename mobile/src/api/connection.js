@@ -1,0 +1,41 @@
+import NetInfo from '@react-native-community/netinfo';
+import { offlineSet } from '../store/connectionSlice';
+
+const PROBE_MS = 3000;
+
+/**
+ * Decides whether the app is offline. The network's own word is only a hint, since a phone can be connected to a
+ * network that leads nowhere: what counts is whether calls get through.
+ */
+export function createConnection({ store, serverUrl, probe, onBack }) {
+  let timer;
+  const isOffline = () => store.getState().connection.isOffline;
+  const check = () => probe().catch(() => {});
+
+  function setReachable(isReachable) {
+    clearTimeout(timer);
+    if (!isReachable) timer = setTimeout(check, PROBE_MS);
+    if (isOffline() !== isReachable) return;
+    store.dispatch(offlineSet(!isReachable));
+    if (isReachable) onBack();
+  }
+
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl}/api/health`,
+    reachabilityTest: async response => response.ok,
+    reachabilityShouldRun: () => false,
+  });
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) setReachable(false);
+    else if (isOffline()) check();
+  });
+
+  return {
+    isOffline,
+    setReachable,
+    stop() {
+      clearTimeout(timer);
+      unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useRuntime } from '../api/RuntimeContext';
+import { colors, space } from '../theme/theme';
+
+/** A screen's scroll view. It keeps the focused field above the keyboard, and pulls to refresh. */
+const PageScroll = props => {
+  const { refresh } = useRuntime();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const pull = async () => {
+    setRefreshing(true);
+    await refresh();
+    setRefreshing(false);
+  };
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={space.page}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={pull} tintColor={colors.accent} />}
+      {...props}
+    />
+  );
+};
+
+export default PageScroll;

@@ -1,0 +1,13 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Banner from '../Banner';
+
+/** Why a form was not saved. Put it just above the submit button. */
+const FormError = ({ form }) => {
+  const { t } = useTranslation();
+  const { root, ...fields } = useFormState({ control: form.control }).errors;
+  const title = root?.message ?? (Object.keys(fields).length > 0 && t('common.checkFields'));
+  return Boolean(title) && <Banner role="alert" tone="loss" title={title} />;
+};
+
+export default FormError;

@@ -1,0 +1,3 @@
+const AttendancePrompt = () => null;
+
+export default AttendancePrompt;

@@ -1,0 +1,3 @@
+const WhoIsComing = () => null;
+
+export default WhoIsComing;

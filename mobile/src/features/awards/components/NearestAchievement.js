@@ -1,0 +1,3 @@
+const NearestAchievement = () => null;
+
+export default NearestAchievement;

@@ -1,0 +1,3 @@
+const TrophyShelf = () => null;
+
+export default TrophyShelf;

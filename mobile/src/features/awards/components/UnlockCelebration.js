@@ -1,0 +1,3 @@
+const UnlockCelebration = () => null;
+
+export default UnlockCelebration;

@@ -1,0 +1,3 @@
+const CalendarFeedCard = () => null;
+
+export default CalendarFeedCard;

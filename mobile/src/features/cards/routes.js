@@ -1,0 +1,1 @@
+export default [{ name: 'Me', path: 'me', load: () => import('./screens/MeScreen') }];

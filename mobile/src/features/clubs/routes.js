@@ -1,0 +1,1 @@
+export default [{ name: 'Clubs', path: 'clubs', load: () => import('./screens/ClubsScreen') }];

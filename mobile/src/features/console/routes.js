@@ -1,0 +1,1 @@
+export default [{ name: 'Console', path: 'admin', access: 'scorer', load: () => import('./screens/ConsoleScreen') }];

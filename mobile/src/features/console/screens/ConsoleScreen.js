@@ -1,0 +1,45 @@
+import { lazy } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api';
+import { Badge, Card, Grid, IconDisc, Row, Screen, Section, Text } from '../../../components';
+import { CONSOLE_MENU } from '../../../navigation/menus';
+import { useLayout } from '../../../theme/useLayout';
+import ConsoleShortcuts from '../../tonight/components/ConsoleShortcuts';
+import { useConsoleCounts } from '../consoleApi';
+
+const TonightScreen = lazy(() => import('../../tonight/screens/TonightScreen'));
+const ScoresScreen = lazy(() => import('../../scoring/screens/ScoresScreen'));
+
+/** On a phone, this stands in for the desktop's rail. */
+const ConsoleMenu = () => {
+  const { t } = useTranslation();
+  const counts = useConsoleCounts(true);
+  return (
+    <Screen large title={t('common.menu.admin')} eyebrow={useMe().school.name}>
+      <ConsoleShortcuts />
+      {CONSOLE_MENU.map(group => (
+        <Section key={group.key} title={t(`common.menu.${group.key}`)}>
+          <Grid min={140}>
+            {group.items.map(({ key, icon, path }) => (
+              <Card key={key} to={path} gap="sm">
+                <Row spread>
+                  <IconDisc icon={icon} />
+                  {counts[key] > 0 && <Badge tone="loss" label={counts[key]} />}
+                </Row>
+                <Text variant="strong">{t(`common.menu.${key}`)}</Text>
+              </Card>
+            ))}
+          </Grid>
+        </Section>
+      ))}
+    </Screen>
+  );
+};
+
+const ConsoleScreen = props => {
+  const { isWide } = useLayout();
+  if (useMe().role !== 'admin') return <ScoresScreen {...props} />;
+  return isWide ? <TonightScreen {...props} /> : <ConsoleMenu />;
+};
+
+export default ConsoleScreen;

@@ -1,0 +1,1 @@
+export default [{ name: 'Fitness', path: 'fitness', load: () => import('./screens/FitnessScreen') }];

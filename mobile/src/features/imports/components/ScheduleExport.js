@@ -1,0 +1,3 @@
+const ScheduleExport = () => null;
+
+export default ScheduleExport;

@@ -1,0 +1,3 @@
+const LeagueLeaders = () => null;
+
+export default LeagueLeaders;

@@ -1,0 +1,3 @@
+const Podium = () => null;
+
+export default Podium;

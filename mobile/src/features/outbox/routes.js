@@ -1,0 +1,1 @@
+export default [{ name: 'Outbox', path: 'outbox', load: () => import('./screens/OutboxScreen') }];

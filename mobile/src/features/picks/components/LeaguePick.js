@@ -1,0 +1,3 @@
+const LeaguePick = () => null;
+
+export default LeaguePick;

@@ -1,0 +1,3 @@
+const PickCard = () => null;
+
+export default PickCard;

@@ -1,0 +1,1 @@
+export default [{ name: 'Play', path: 'play', load: () => import('./screens/PlayScreen') }];

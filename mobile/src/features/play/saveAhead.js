@@ -1,0 +1,3 @@
+const saveAhead = async () => {};
+
+export default saveAhead;

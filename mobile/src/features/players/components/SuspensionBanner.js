@@ -1,0 +1,3 @@
+const SuspensionBanner = () => null;
+
+export default SuspensionBanner;

@@ -1,0 +1,3 @@
+const FreeAgentsCard = () => null;
+
+export default FreeAgentsCard;

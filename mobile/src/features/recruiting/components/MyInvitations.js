@@ -1,0 +1,3 @@
+const MyInvitations = () => null;
+
+export default MyInvitations;

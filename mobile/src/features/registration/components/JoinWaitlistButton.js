@@ -1,0 +1,3 @@
+const JoinWaitlistButton = () => null;
+
+export default JoinWaitlistButton;

@@ -1,0 +1,9 @@
+export default [
+  {
+    name: 'SchoolPicker',
+    path: 'school',
+    access: 'account',
+    tab: 'me',
+    load: () => import('./screens/SchoolPickerScreen'),
+  },
+];

@@ -1,0 +1,3 @@
+const FollowButton = () => null;
+
+export default FollowButton;

@@ -1,0 +1,3 @@
+const ShareScoreButton = () => null;
+
+export default ShareScoreButton;

@@ -1,0 +1,3 @@
+const GameStory = () => null;
+
+export default GameStory;

@@ -1,0 +1,3 @@
+const MyTeams = () => null;
+
+export default MyTeams;

@@ -1,0 +1,3 @@
+const ConsoleShortcuts = () => null;
+
+export default ConsoleShortcuts;

@@ -1,0 +1,1 @@
+export default [{ name: 'Tonight', path: 'admin/tonight', load: () => import('./screens/TonightScreen') }];

@@ -1,0 +1,3 @@
+const BlockedTimesCard = () => null;
+
+export default BlockedTimesCard;

@@ -1,0 +1,3 @@
+const WaiverBanner = () => null;
+
+export default WaiverBanner;
