@@ -1,0 +1,32 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { createDatabase, databaseExists, dropDatabase, onServer, siblingUrl } from '../../dev/database.js';
+import { migrate, readMigrations } from '../../server/src/platform/migrate.js';
+
+const scratchName = () => `pinnie_scratch_${randomBytes(6).toString('hex')}`;
+
+/** A migrated database to copy, made once for each state of the migrations. */
+async function template(client) {
+  const digest = createHash('sha256')
+    .update(JSON.stringify(await readMigrations()))
+    .digest('hex');
+  const name = `pinnie_template_${digest.slice(0, 12)}`;
+  await client.query('select pg_advisory_lock(hashtext($1))', [name]);
+  if (!(await databaseExists(client, name))) {
+    const draft = scratchName();
+    await createDatabase(client, draft);
+    try {
+      await migrate(siblingUrl(draft));
+      await client.query(`alter database ${draft} rename to ${name}`);
+    } finally {
+      await dropDatabase(client, draft);
+    }
+  }
+  return name;
+}
+
+/** An empty, migrated database on the local server: `{ url, drop }`. */
+export async function createScratchDatabase() {
+  const name = scratchName();
+  await onServer(async client => createDatabase(client, name, await template(client)));
+  return { name, url: siblingUrl(name), drop: () => onServer(client => dropDatabase(client, name)) };
+}
