@@ -4,6 +4,8 @@ import sumBy from 'lodash/sumBy.js';
 import { settleGames } from '../../server/src/features/games/settleGames.js';
 import { insertMany, updateMany } from '../../server/src/platform/database.js';
 
+const CAN_TIE = ['soccer', 'hockey', 'football'];
+
 // What an ordinary player gets in a game, where it is not about 0.3.
 const USUAL = {
   points: 5.5,
@@ -49,7 +51,7 @@ function inventResult(random, game, sport, teamsById, winnerId) {
   }
   const lead = result.homeScore - result.awayScore;
   const isUnfit =
-    (game.isPlayoff && lead === 0) ||
+    (lead === 0 && (game.isPlayoff || !CAN_TIE.includes(sport.key))) ||
     (winnerId === game.homeTeamId && lead <= 0) ||
     (winnerId === game.awayTeamId && lead >= 0);
   return isUnfit ? inventResult(random, game, sport, teamsById, winnerId) : result;
