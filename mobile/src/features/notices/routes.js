@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'Inbox', path: 'inbox', load: () => import('./screens/InboxScreen') },
+  { name: 'Unsubscribe', path: 'unsubscribe', access: 'anyone', load: () => import('./screens/UnsubscribeScreen') },
+];

@@ -4,7 +4,6 @@ import { useMe } from '../../../api';
 import { Badge, Card, Grid, IconDisc, Row, Screen, Section, Text } from '../../../components';
 import { CONSOLE_MENU } from '../../../navigation/menus';
 import { useLayout } from '../../../theme/useLayout';
-import ConsoleShortcuts from '../../tonight/components/ConsoleShortcuts';
 import { useConsoleCounts } from '../consoleApi';
 
 const TonightScreen = lazy(() => import('../../tonight/screens/TonightScreen'));
@@ -16,7 +15,6 @@ const ConsoleMenu = () => {
   const counts = useConsoleCounts(true);
   return (
     <Screen large title={t('common.menu.admin')} eyebrow={useMe().school.name}>
-      <ConsoleShortcuts />
       {CONSOLE_MENU.map(group => (
         <Section key={group.key} title={t(`common.menu.${group.key}`)}>
           <Grid min={140}>
