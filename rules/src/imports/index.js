@@ -1,0 +1,1 @@
+export { FILE_LIMITS, uploadedFileSchema } from './schemas.js';

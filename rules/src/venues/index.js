@@ -1,0 +1,2 @@
+export { MINUTES_PER_DAY, findBlockedTime, getMinuteRange, getOpenRanges, isVenueClosed } from './availability.js';
+export { MAX_BLOCKED_TIMES, blockedTimeSchema, blockedTimesSchema, endTimeField, venueSchema } from './schemas.js';

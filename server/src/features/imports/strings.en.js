@@ -1,0 +1,12 @@
+export default {
+  emptyFile: 'The file is empty',
+  unreadableText: 'This file could not be read. Save it as "CSV UTF-8" or as an Excel workbook (.xlsx).',
+  unreadableWorkbook: 'This workbook could not be read. Save it again as .xlsx, without a password.',
+  unclosedQuote: 'Line {{line}} has a quotation mark that is not closed',
+  limits: {
+    megabytes: 'The file is larger than {{megabytes}} MB',
+    unpackedMegabytes: 'The workbook holds more than {{unpackedMegabytes}} MB of data. Save the one sheet on its own.',
+    rows: 'The file has more than {{rows, number}} rows',
+    columns: 'The file has more than {{columns}} columns',
+  },
+};
