@@ -13,7 +13,7 @@ export async function createLeague(ctx, { divisions, ...fields }) {
     .executeTakeFirst();
   await db
     .insertInto('divisions')
-    .values(divisions.map((division, position) => ({ ...division, position, schoolId, leagueId: id })))
+    .values(divisions.map(({ id: _id, ...division }, position) => ({ ...division, position, schoolId, leagueId: id })))
     .execute();
   await logChange(ctx, 'leagues.log.created', { league: fields.name }, { link: `/leagues/${id}` });
   ctx.changed('leagues');
