@@ -1,1 +1,3 @@
-export default {};
+export default {
+  duplicateGame: 'A game is listed twice',
+};

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  duplicateGame: 'Un partido aparece dos veces',
+};

@@ -4,7 +4,9 @@ export {
   BODY_MAX,
   CHANNELS,
   NOTICES_PER_HOUR,
+  TEMPLATES_MAX,
   TITLE_MAX,
   audienceSchema,
   noticeSchema,
+  templateSchema,
 } from './schemas.js';

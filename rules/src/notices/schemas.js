@@ -3,6 +3,7 @@ import { choice, day, id, line, listOf, paragraph, record } from '../validation/
 export const TITLE_MAX = 60;
 export const BODY_MAX = 500;
 export const NOTICES_PER_HOUR = 10;
+export const TEMPLATES_MAX = 30;
 export const CHANNELS = ['push', 'email'];
 
 const REFERENCES = { league: id, division: id, venue: () => line(80), date: day };
@@ -24,3 +25,5 @@ export const noticeSchema = record({
   body: paragraph(BODY_MAX).required(),
   channels: listOf(choice(CHANNELS), CHANNELS.length).required(),
 });
+
+export const templateSchema = noticeSchema.pick(['title', 'body']);

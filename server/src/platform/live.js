@@ -8,6 +8,7 @@ const MAX_WATCHED = 200;
 const MAX_TOPIC_LENGTH = 100;
 
 const topicRoom = (schoolId, topic) => `topic/${schoolId}/${topic}`;
+const schoolRoom = schoolId => `school/${schoolId}`;
 const userRoom = userId => `user/${userId}`;
 const sessionRoom = sessionId => `session/${sessionId}`;
 
@@ -78,6 +79,7 @@ export function createLive(databaseUrl) {
       io.on('changed', tellWatchers);
       io.on('connection', socket => {
         socket.join([userRoom(socket.data.user.id), sessionRoom(socket.data.sessionId)]);
+        if (socket.data.school) socket.join(schoolRoom(socket.data.school.id));
         socket.on('watch', (topics, acknowledge) => {
           const granted = watch(socket, topics);
           if (typeof acknowledge === 'function') acknowledge(granted);
@@ -93,6 +95,7 @@ export function createLive(databaseUrl) {
     },
 
     toUsers: (userIds, event, payload) => void inRooms(userIds.map(userRoom))?.emit(event, payload),
+    emitToSchool: (schoolId, event, payload) => void io.in(schoolRoom(schoolId)).emit(event, payload),
     closeSessions: sessionIds => inRooms(sessionIds.map(sessionRoom))?.disconnectSockets(true),
 
     /** Makes a person's apps connect again, which is when a changed role or school is read. */
@@ -110,9 +113,10 @@ export function createLive(databaseUrl) {
 }
 
 /**
- * The real PushSender. A PushSender has one method, `send(userIds, { id, kind, title, body, link })`, which rejects
- * when the message could not be handed over.
+ * The real PushSender. A PushSender has `send(userIds, { id, kind, title, body, link })`, and may have
+ * `sendToSchool(schoolId, message)`, which needs no recipient list. Each rejects when the message was not accepted.
  */
 export const createSocketPushSender = live => ({
   send: async (userIds, message) => live.toUsers(userIds, 'push', message),
+  sendToSchool: async (schoolId, message) => live.emitToSchool(schoolId, 'push', message),
 });

@@ -1,9 +1,12 @@
+import { fold } from '@pinnie/rules/text';
+
 /**
- * Records a staff action. `message` is a string key that is worded, when read, with `details`, `{{actor}}` and
+ * Records a staff action. `message` is a translation key, interpolated on read with `details`, `{{actor}}` and
  * `{{subject}}`. Name a person only through `subjectId`, never in `details`. `link` is the app path of what changed.
  */
-export const logChange = (ctx, message, details = {}, { subjectId = null, link = null } = {}) =>
-  ctx.db
+export async function logChange(ctx, message, details = {}, { subjectId = null, link = null } = {}) {
+  const searchableValues = Object.values(details).filter(value => ['string', 'number'].includes(typeof value));
+  await ctx.db
     .insertInto('changeLog')
     .values({
       schoolId: ctx.schoolId,
@@ -11,7 +14,10 @@ export const logChange = (ctx, message, details = {}, { subjectId = null, link =
       subjectId,
       message,
       details: JSON.stringify(details),
+      searchText: fold(searchableValues.join(' ')),
       link,
       createdAt: ctx.now,
     })
     .execute();
+  ctx.changed('staff:changeLog');
+}

@@ -1,6 +1,6 @@
-import { deliver } from './deliver.js';
+import { deliverQueued } from './deliver.js';
 
 export const sweeps = {
-  deliver_push: parts => deliver(parts, 'push'),
-  deliver_email: parts => deliver(parts, 'email'),
+  deliver_push: parts => deliverQueued(parts, 'push'),
+  deliver_email: parts => deliverQueued(parts, 'email'),
 };

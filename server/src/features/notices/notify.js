@@ -61,6 +61,7 @@ export async function notify(ctx, { kind, userIds, text, aboutUserId = null }) {
     channels,
     aboutUserId,
     recipientCount: readers.length,
+    emailCount: messages.filter(message => message.emailState).length,
   });
   await insertMany(
     ctx.db,

@@ -1,0 +1,4 @@
+export default {
+  unknownActor: 'Someone',
+  unknownSubject: 'a former player',
+};

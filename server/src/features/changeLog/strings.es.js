@@ -1,0 +1,4 @@
+export default {
+  unknownActor: 'Alguien',
+  unknownSubject: 'un exjugador',
+};
