@@ -31,6 +31,8 @@ test('acceptance check 1: a new user signs up, joins a school and sees the empty
   await signUp(page, `noor-${unique()}@example.edu`);
   await chooseSchool(page, campus.school);
   await expect(page).toHaveURL('/play');
+  await see(page, 'No teams yet – browse leagues');
+  await review(page, 'play-empty');
 });
 
 test('a school with its own domain asks for the mailed code', async ({ server, open }) => {

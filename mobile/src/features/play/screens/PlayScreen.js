@@ -1,6 +1,64 @@
+import { selectGreeting } from '@pinnie/rules/play';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { useMe } from '../../../api';
+import { Columns, Loaded, Screen, Skeleton } from '../../../components';
+import { useLayout } from '../../../theme/useLayout';
+import { useNow } from '../../../utils/useNow';
+import NearestAchievement from '../../awards/components/NearestAchievement';
+import InboxBell from '../../notices/components/InboxBell';
+import SuspensionBanner from '../../players/components/SuspensionBanner';
+import MyInvitations from '../../recruiting/components/MyInvitations';
+import LiveNow from '../../scoreboard/components/LiveNow';
+import MyTeams from '../../teams/components/MyTeams';
+import WaiverBanner from '../../waivers/components/WaiverBanner';
+import CalledOffBanners from '../components/CalledOffBanners';
+import CampusLinks from '../components/CampusLinks';
+import NextGame from '../components/NextGame';
+import UpcomingGames from '../components/UpcomingGames';
+import VoteBanners from '../components/VoteBanners';
+import { usePlay } from '../playApi';
 
-const PlayScreen = () => <Screen large title={useTranslation().t('common.menu.play')} />;
+const SIDE_WIDTH = 360;
+
+const PlayScreen = () => {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const me = useMe();
+  const read = usePlay();
+  const play = read.data;
+  const greeting = selectGreeting(play?.upcomingGames[0], useNow(), me.school.timezone);
+  const [firstName] = me.displayName.split(' ');
+
+  const sideColumn = (
+    <>
+      <MyTeams />
+      <NearestAchievement />
+    </>
+  );
+
+  return (
+    <Screen
+      large
+      eyebrow={me.school.name}
+      title={t(`play.greetings.${greeting}`, { name: firstName })}
+      pageTitle={t('common.menu.play')}
+      icons={<InboxBell />}
+    >
+      {play && <CalledOffBanners play={play} />}
+      <SuspensionBanner />
+      <Columns side={sideColumn} sideWidth={SIDE_WIDTH}>
+        <Loaded read={read} skeleton={<Skeleton count={1} height={232} />}>
+          {() => <NextGame play={play} />}
+        </Loaded>
+        <WaiverBanner />
+        <MyInvitations />
+        {play && <VoteBanners games={play.unvotedGames} />}
+        <LiveNow excludedGameId={play?.upcomingGames[0]?.id} />
+        {!isWide && <CampusLinks />}
+        {play && <UpcomingGames games={play.upcomingGames.slice(1)} />}
+      </Columns>
+    </Screen>
+  );
+};
 
 export default PlayScreen;

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { serverForTests } from '../../../../test/support/serverForTests.js';
+
+const server = await serverForTests();
+
+const getIds = records => records.map(record => record.id);
+
+test('a student with no team has no team ids and no games', async () => {
+  const campus = await server.campus();
+  await campus.matchup();
+  const play = await (await campus.student()).get('/me/play');
+  assert.deepEqual([play.teamIds, play.upcomingGames], [[], []]);
+});
+
+test('upcoming home and away games are sorted by start time', async () => {
+  const campus = await server.campus();
+  const { home, away, game: laterGame } = await campus.matchup({ game: { startsAt: campus.inDays(5) } });
+  const earlierGame = await campus.game(away, home, { startsAt: campus.inDays(2) });
+  assert.deepEqual(getIds((await home.captain.get('/me/play')).upcomingGames), [earlierGame.id, laterGame.id]);
+});
+
+test('a cancelled game moves from upcoming to called off, with its reason', async () => {
+  const campus = await server.campus();
+  const { home, game } = await campus.matchup();
+  await campus.admin.patch(`/games/${game.id}`, { status: 'cancelled', reason: 'Lightning' });
+  const play = await home.captain.get('/me/play');
+  assert.deepEqual(play.upcomingGames, []);
+  assert.equal(play.calledOffGames[0].statusReason, 'Lightning');
+});
+
+test('a cancellation from yesterday is not listed', async () => {
+  const campus = await server.campus();
+  const { home, game } = await campus.matchup({ game: { startsAt: campus.inDays(-1) } });
+  await campus.admin.patch(`/games/${game.id}`, { status: 'cancelled' });
+  assert.deepEqual((await home.captain.get('/me/play')).calledOffGames, []);
+});
+
+test('a past game with no score is not upcoming', async () => {
+  const campus = await server.campus();
+  const { home } = await campus.matchup({ game: { startsAt: campus.inDays(-1) } });
+  assert.deepEqual((await home.captain.get('/me/play')).upcomingGames, []);
+});

@@ -1,0 +1,71 @@
+import { isCalledOff } from '@pinnie/rules/games';
+import { CompiledQuery } from 'kysely';
+
+const UPCOMING_LIMIT = 5;
+const CALLED_OFF_LIMIT = 10;
+const UNVOTED_LIMIT = 2;
+
+const buildCrestSql = column => `(
+  select row_to_json(crest) from (select id, name, color, wins, losses, ties, rank from teams where id = ${column}) crest
+)`;
+
+// Constant SQL, since every app start runs it and compiling it would cost more than executing it.
+// Parameters: $1 user id, $2 school id, $3 current time.
+const PLAY_SQL = `
+  with my_teams as (
+    select array(
+      select m.team_id from memberships m
+      where m.user_id = $1 and m.school_id = $2 and m.status = 'active'
+        and (select status from leagues where id = m.league_id) not in ('draft', 'complete')
+        and (select withdrawn_at from teams where id = m.team_id) is null
+    ) as ids
+  ), my_games as (
+    select distinct on (g.starts_at, g.id) g.*
+    from my_teams, unnest(ids) team_id, lateral (
+      select * from games where home_team_id = team_id and starts_at > $3::timestamptz - interval '3 days'
+      union all
+      select * from games where away_team_id = team_id and starts_at > $3::timestamptz - interval '3 days'
+    ) g
+  ), listed_games as (
+    (
+      select * from my_games
+      where (status = 'scheduled' and ends_at > $3) or (status = 'in_progress' and ends_at > $3 - interval '3 hours')
+      order by starts_at limit ${UPCOMING_LIMIT}
+    ) union all (
+      select * from my_games
+      where status = 'postponed' or (status = 'cancelled' and ends_at > $3 - interval '3 hours')
+      order by ends_at < $3, starts_at limit ${CALLED_OFF_LIMIT}
+    ) union all (
+      select * from my_games g
+      where status = 'final'
+        and (select closes_at from game_polls where game_id = g.id) > $3
+        and (select result from game_players where game_id = g.id and user_id = $1) is not null
+        and (select nominee_id from game_votes where game_id = g.id and voter_id = $1) is null
+      order by starts_at limit ${UNVOTED_LIMIT}
+    )
+  )
+  select to_json(ids) as team_ids, (
+    select coalesce(json_agg(game order by "startsAt"), '[]') from (
+      select g.id, g.league_id as "leagueId", g.division_id as "divisionId",
+        (select name from leagues where id = g.league_id) as "leagueName",
+        (select sport from leagues where id = g.league_id) as sport,
+        g.home_team_id as "homeTeamId", g.away_team_id as "awayTeamId", g.starts_at as "startsAt", g.ends_at as "endsAt",
+        g.venue, g.status, g.status_reason as "statusReason", g.home_score as "homeScore", g.away_score as "awayScore",
+        g.is_playoff as "isPlayoff", g.is_championship as "isChampionship", g.version,
+        ${buildCrestSql('g.home_team_id')} as home, ${buildCrestSql('g.away_team_id')} as away
+      from listed_games g
+    ) game
+  ) as games
+  from my_teams`;
+
+/** Loads the user's current teams and the games that the Play tab shows, in one query. */
+export async function loadPlay(ctx) {
+  const { rows } = await ctx.db.executeQuery(CompiledQuery.raw(PLAY_SQL, [ctx.user.id, ctx.schoolId, ctx.now]));
+  const [{ teamIds, games }] = rows;
+  return {
+    teamIds,
+    calledOffGames: games.filter(isCalledOff),
+    upcomingGames: games.filter(game => game.status === 'scheduled' || game.status === 'in_progress'),
+    unvotedGames: games.filter(game => game.status === 'final'),
+  };
+}
