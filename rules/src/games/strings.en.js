@@ -1,5 +1,6 @@
 export default {
   sameTeam: 'Choose two different teams',
+  playoffTie: 'A playoff game cannot end in a tie',
   unannounced: 'To be announced',
   undecided: 'To be decided',
   status: {

@@ -1,5 +1,6 @@
 export default {
   sameTeam: 'Elige dos equipos distintos',
+  playoffTie: 'Un partido de eliminatoria no puede acabar en empate',
   unannounced: 'Por anunciar',
   undecided: 'Por definir',
   status: {

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'GameDetail', path: 'games/:id', load: () => import('./screens/GameDetailScreen') }];

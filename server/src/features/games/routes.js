@@ -1,4 +1,4 @@
-import { gameChangeSchema, newGameSchema } from '@pinnie/rules/games';
+import { gameChangeSchema, newGameSchema, reasonSchema } from '@pinnie/rules/games';
 import { choice, day, flag, id, instant, line, record } from '@pinnie/rules/validation';
 import { pageFields } from '../../platform/paging.js';
 import { bool, number, pageOf, text } from '../../platform/reply.js';
@@ -73,7 +73,7 @@ export default [
     method: 'POST',
     url: '/games/:id/suspend',
     access: 'admin',
-    body: gameChangeSchema.pick(['reason']),
+    body: reasonSchema,
     reply: gameReply,
     run: (ctx, { params, body }) => suspendGame(ctx, params.id, body),
   },

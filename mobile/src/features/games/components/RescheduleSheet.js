@@ -1,0 +1,24 @@
+import { rescheduleSchema } from '@pinnie/rules/games';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField, FormSheet, Text, TextField, useForm } from '../../../components';
+import { createGameWrite, useSendRecovery } from '../gameWrites';
+
+const RescheduleSheet = ({ game, action, onClose }) => {
+  const { t } = useTranslation();
+  const send = useSendRecovery(game.id);
+  const isPostponed = game.status === 'postponed';
+  const form = useForm(rescheduleSchema, { startsAt: game.startsAt, venue: game.venue }, async slot => {
+    const data = isPostponed ? { ...slot, status: 'scheduled' } : slot;
+    await send(createGameWrite(game, 'rescheduled', data), { done: t('games.rescheduled') });
+    onClose();
+  });
+  return (
+    <FormSheet form={form} title={t(`games.actions.${action}`)} onClose={onClose}>
+      <DateTimeField form={form} name="startsAt" label={t('games.starts')} />
+      <TextField form={form} name="venue" label={t('games.venue')} placeholder={t('rules.games.unannounced')} />
+      {(isPostponed || game.status === 'scheduled') && <Text tone="muted">{t('games.rescheduleNote')}</Text>}
+    </FormSheet>
+  );
+};
+
+export default RescheduleSheet;
