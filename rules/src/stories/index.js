@@ -1,0 +1,2 @@
+export * from './recap.js';
+export * from './votes.js';
