@@ -5,6 +5,7 @@ import { runCommand } from '../server/src/platform/settings.js';
 import { createDatabase, databaseExists, databaseName, localDatabaseUrl, onServer } from './database.js';
 import { DEMO_PASSWORD, LOGINS } from './demo/logins.js';
 import { seedOnce } from './demo/seed.js';
+import { SSO_ACCOUNTS, SSO_SCHOOL, startSsoSchool } from './demo/ssoSchool.js';
 import { environmentFor, freePort } from './environment.js';
 import { startMailbox } from './standIns/mailbox.js';
 import { serveMailboxPage } from './standIns/mailboxPage.js';
@@ -21,6 +22,7 @@ await runCommand(async () => {
   const port = Number(process.env.PORT || 3000);
   const env = { ...environmentFor({ url: databaseUrl }, mailbox, apiPort), PUBLIC_URL: `http://localhost:${port}` };
   await seedOnce(env);
+  await startSsoSchool(env);
 
   const api = spawn(process.execPath, ['--watch', '--watch-preserve-output', `${import.meta.dirname}/server.js`], {
     env: { ...process.env, ...env },
@@ -47,4 +49,6 @@ await runCommand(async () => {
   console.log(`\nPinnie   ${env.PUBLIC_URL}\nMailbox  ${await serveMailboxPage(mailbox)}\n`);
   console.log(`Test logins, all with the password ${DEMO_PASSWORD}`);
   for (const { email, description } of LOGINS) console.log(`  ${email.padEnd(30)}${description}`);
+  console.log(`${SSO_SCHOOL.name}, under "Sign in with your school"`);
+  for (const { email, description } of SSO_ACCOUNTS) console.log(`  ${email.padEnd(30)}${description}`);
 });

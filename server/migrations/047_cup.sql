@@ -62,3 +62,21 @@ create table cup_adjustments (
 );
 create index on cup_adjustments (school_id, year);
 create index on cup_adjustments (group_id, year);
+
+-- Derived from cup_entries and cup_adjustments. Groups with equal points share a rank.
+create table cup_totals (
+  school_id uuid not null,
+  year int not null,
+  group_id uuid not null,
+  rank int not null,
+  points int not null,
+  adjustment_points int not null,
+  league_count int not null,
+  title_count int not null,
+  wins int not null,
+  losses int not null,
+  ties int not null,
+  primary key (group_id, year),
+  foreign key (school_id, group_id) references groups (school_id, id)
+);
+create index on cup_totals (school_id, year);

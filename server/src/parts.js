@@ -1,4 +1,5 @@
 import { Piscina } from 'piscina';
+import { createOidcClient } from './features/sso/oidcClient.js';
 import { connectDatabase } from './platform/database.js';
 import { loadFeatures } from './platform/features.js';
 import { createLive, createSocketPushSender } from './platform/live.js';
@@ -16,6 +17,7 @@ export async function makeParts(settings, handedIn = {}) {
     mailer: handedIn.mailer ?? createMailer(settings),
     pushSender: handedIn.pushSender ?? createSocketPushSender(live),
     passwords: handedIn.passwords ?? createPasswords(),
+    oidc: handedIn.oidc ?? createOidcClient(),
     clock: handedIn.clock ?? { now: () => new Date() },
     // For long computations: `workers.run(input, { filename })`.
     workers: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 30_000 }),

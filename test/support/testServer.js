@@ -1,6 +1,7 @@
 import { Logger, runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { environmentFor, freePort } from '../../dev/environment.js';
+import { createLocalOidcClient } from '../../dev/standIns/localOidcClient.js';
 import { createLocalPush } from '../../dev/standIns/localPush.js';
 import { startMailbox } from '../../dev/standIns/mailbox.js';
 import { buildServer } from '../../server/src/app.js';
@@ -35,6 +36,7 @@ export async function startTestServer({ live = false, webRoot } = {}) {
   const settings = readSettings(environment);
   const parts = await makeParts(settings, {
     clock,
+    oidc: createLocalOidcClient(),
     passwords: createPasswords({ cost: 4 }),
     ...(!live && { pushSender: push }),
   });

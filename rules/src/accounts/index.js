@@ -39,6 +39,11 @@ export const codeSignInSchema = record({ email, code });
 export const resetSchema = record({ email, code, password: newPassword() });
 export const proofSchema = record({ code });
 
+export const displayNameSchema = signUpSchema.pick(['displayName']);
+
+/** `currentPassword` is empty for an account that has no password yet. */
+export const passwordChangeSchema = record({ currentPassword: string().max(200).default(''), password: newPassword() });
+
 export const profileSchema = record({
   schoolId: id(),
   displayName: line(60).min(1, phrase('validation.required')),

@@ -6,6 +6,7 @@ import { closeParts, makeParts } from '../parts.js';
 import { migrate } from '../platform/migrate.js';
 import { SetupError, readSettings, runCommand } from '../platform/settings.js';
 import { transact } from '../platform/transaction.js';
+import { parseDomains } from './domains.js';
 
 function readArguments() {
   const { name, timezone, admin, domain, open } = parseArgs({
@@ -17,13 +18,12 @@ function readArguments() {
       open: { type: 'boolean', default: false },
     },
   }).values;
-  const domains = domain.map(each => each.toLowerCase().replace(/^@/, ''));
+  const domains = parseDomains(domain);
   const faults = [
     !line(100).required().isValidSync(name) && "Give --name, the school's name, of at most 100 characters.",
     !isTimeZone(timezone) && 'Give --timezone, a zone such as America/New_York.',
     !emailAddress().required().isValidSync(admin) && "Give --admin, the first admin's email address.",
     open === domains.length > 0 && 'Give either --domain, once for each email domain, or --open for any address.',
-    domains.some(each => !/^[a-z0-9-]+(\.[a-z0-9-]+)+$/.test(each)) && 'A --domain looks like example.edu.',
   ].filter(Boolean);
   if (faults.length) throw new SetupError(faults.join('\n'));
   return { name: line(100).cast(name), timezone, domains, isOpen: open, adminEmail: emailAddress().cast(admin) };

@@ -1,6 +1,7 @@
 import {
   codeRequestSchema,
   codeSignInSchema,
+  passwordChangeSchema,
   profileSchema,
   proofSchema,
   refreshSchema,
@@ -9,7 +10,9 @@ import {
   signUpSchema,
 } from '@pinnie/rules/accounts';
 import { endSession } from '../../platform/sessions.js';
+import { changePassword } from './changePassword.js';
 import { requestCode } from './codes.js';
+import { deleteAccount } from './deleteAccount.js';
 import { proveAddress, requestProofCode, updateProfile } from './profile.js';
 import { loadUser } from './queries.js';
 import { sessionReply, userReply } from './replies.js';
@@ -55,6 +58,16 @@ export default [
     body: profileSchema,
     reply: userReply,
     run: (ctx, { body }) => updateProfile(ctx, body),
+  },
+  { method: 'DELETE', url: '/me', access: 'account', run: deleteAccount },
+  {
+    method: 'PUT',
+    url: '/me/password',
+    access: 'account',
+    mode: 'plain',
+    body: passwordChangeSchema,
+    reply: userReply,
+    run: (ctx, { body }) => changePassword(ctx, body),
   },
   { method: 'POST', url: '/me/email/code', access: 'account', mode: 'plain', run: requestProofCode },
   {

@@ -20,13 +20,13 @@ export async function setClassStatus(ctx, classes, status, reason) {
 }
 
 /**
- * Cancels the unfinished classes with `from <= startsAt < to`, at `venueKeys` or, when that is empty, at any venue.
+ * Cancels the unfinished classes that overlap `[from, to)`, at `venueKeys` or, when that is empty, at any venue.
  * Returns `[{ id, title, startsAt, venue, userIds }]`; the caller notifies the users.
  */
 export async function cancelClassesInWindow(ctx, { from, to, venueKeys, reason }) {
   const classes = await selectClassesForUpdate(ctx)
     .where('c.status', '=', 'scheduled')
-    .where('c.startsAt', '>=', from)
+    .where('c.endsAt', '>', from)
     .where('c.startsAt', '<', to)
     .where('c.endsAt', '>', ctx.now)
     .$if(Boolean(venueKeys?.length), query => query.where('c.venueKey', '=', anyOf(venueKeys)))

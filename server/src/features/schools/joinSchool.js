@@ -1,13 +1,20 @@
 import { inDomains } from '@pinnie/rules/accounts';
+import { sql } from 'kysely';
 import { lock } from '../../platform/database.js';
 import { againstRule, firstOr404, notAllowed } from '../../platform/errors.js';
 import { adminIds, updateUser } from '../accounts/queries.js';
+import { lockPlay } from '../standings/refreshStandings.js';
 
 /** Taken by whatever removes an admin, so that two cannot each leave the other as the last. */
 export const lockStaff = ctx => lock(ctx.db, `staff ${ctx.schoolId}`);
 
 /** The first step of changing school or deleting the account. A listener may refuse, as one does for a captain. */
 export async function leaveSchool(ctx) {
+  await lockPlay(ctx);
+  // Inserting a booking or a membership share-locks this row, so the listeners see every insert that was in flight.
+  await sql`select from enrollments where school_id = ${ctx.schoolId} and user_id = ${ctx.user.id} for update`.execute(
+    ctx.db,
+  );
   if (ctx.isAdmin) {
     await lockStaff(ctx);
     if ((await adminIds(ctx)).every(id => id === ctx.user.id)) throw againstRule('schools.lastAdmin');

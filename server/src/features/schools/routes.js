@@ -1,5 +1,5 @@
 import { fold } from '@pinnie/rules/text';
-import { line, record } from '@pinnie/rules/validation';
+import { flag, line, record } from '@pinnie/rules/validation';
 import { containing } from '../../platform/database.js';
 import { page, pageFields } from '../../platform/paging.js';
 import { pageOf } from '../../platform/reply.js';
@@ -9,7 +9,10 @@ function listSchools(ctx, query) {
   const matching = ctx.db
     .selectFrom('schools')
     .selectAll()
-    .where('searchName', 'like', containing(fold(query.q)));
+    .where('searchName', 'like', containing(fold(query.q)))
+    .$if(Boolean(query.sso), schools =>
+      schools.where('id', 'in', ctx.db.selectFrom('ssoProviders').select('schoolId')),
+    );
   return page(matching, query, { by: ['searchName'] });
 }
 
@@ -18,7 +21,7 @@ export default [
     method: 'GET',
     url: '/schools',
     access: 'public',
-    query: record({ q: line(100).default(''), ...pageFields }),
+    query: record({ q: line(100).default(''), sso: flag(), ...pageFields }),
     reply: pageOf(schoolReply),
     run: (ctx, { query }) => listSchools(ctx, query),
   },

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { containing } from '../../platform/database.js';
+import { noSession } from '../../platform/errors.js';
+import { endSessions } from '../../platform/sessions.js';
+import { leaveSchool } from '../schools/joinSchool.js';
+
+/**
+ * Removes each top-level field that mentions `user` from the replies stored for other users' idempotency keys.
+ * The keys stay, so a repeated write still takes effect only once.
+ */
+function scrubStoredReplies(ctx, user) {
+  const patterns = [user.id, user.email, user.displayName].map(value => containing(JSON.stringify(value).slice(1, -1)));
+  return sql`
+    update idempotency_keys k set reply = (
+      select coalesce(json_object_agg(field.key, field.value), '{}')::text from json_each(k.reply::json) field
+      where not field.value::text like any(${patterns})
+    )
+    where k.reply like any(${patterns}) and k.user_id in (
+      select peer.user_id from enrollments own join enrollments peer using (school_id) where own.user_id = ${user.id}
+    )`.execute(ctx.db);
+}
+
+const scrubScoreWrites = (ctx, userId) =>
+  sql`
+    update score_writes set change = jsonb_set(
+      change, '{stats}',
+      jsonb_path_query_array(change, '$.stats[*] ? (@.userId != $userId)', ${JSON.stringify({ userId })}::jsonb)
+    )
+    where change -> 'stats' @> ${JSON.stringify([{ userId }])}::jsonb`.execute(ctx.db);
+
+/** Clears app paths that contain `userId`, such as `/players/ID`. */
+async function scrubLinks(ctx, userId) {
+  const pattern = containing(userId);
+  await sql`update change_log set link = null where subject_id = ${userId} and link like ${pattern}`.execute(ctx.db);
+  await sql`
+    update notices set link = null
+    where id in (select notice_id from inbox where user_id = ${userId}) and link like ${pattern}`.execute(ctx.db);
+}
+
+/**
+ * Deletes the caller's account. Foreign keys delete or anonymize the rows that reference it; the scrub functions cover
+ * the text and JSON columns that foreign keys cannot reach.
+ */
+export async function deleteAccount(ctx) {
+  if (ctx.school) await leaveSchool(ctx);
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName'])
+    .where('id', '=', ctx.user.id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => noSession());
+
+  await ctx.announce('deletingAccount', { userId: user.id });
+  await scrubStoredReplies(ctx, user);
+  await scrubScoreWrites(ctx, user.id);
+  await scrubLinks(ctx, user.id);
+  await endSessions(ctx, user.id);
+  await ctx.db.deleteFrom('users').where('id', '=', user.id).execute();
+  if (ctx.school) ctx.changed('results', `player:${user.id}`, 'staff:changeLog');
+}

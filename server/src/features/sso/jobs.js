@@ -1,0 +1,4 @@
+export const sweeps = {
+  deleteExpiredSsoAttempts: ({ db, clock }) =>
+    db.deleteFrom('ssoAttempts').where('expiresAt', '<', clock.now()).execute(),
+};
