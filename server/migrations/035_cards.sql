@@ -70,6 +70,7 @@ create index awards_manual on awards (school_id, earned_at, id) where is_manual;
 
 -- Awards that were taken back, so that granting one again congratulates nobody twice.
 create table revoked_awards (
+  award_id uuid not null,
   school_id uuid not null,
   user_id uuid not null,
   kind text not null,

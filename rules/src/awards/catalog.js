@@ -75,6 +75,7 @@ const ROWS_BY_CATEGORY = {
     ['calledIt', 'silver', 'bullseye-arrow', 'correctPicks', 10],
     ['oracle', 'gold', 'crystal-ball', 'correctPicks', 50],
     ['creditWhereDue', 'bronze', 'vote', 'votes', 5],
+    ['hypeSquad', 'bronze', 'hand-clap', 'cheers', 10],
     ['gameBall', 'silver', 'star', 'playerOfGame', 1],
     ['playersPlayer', 'gold', 'account-star', 'playerOfGame', 5],
     ['breakASweat', 'bronze', 'dumbbell', 'classes', 1],

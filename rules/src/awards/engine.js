@@ -42,10 +42,10 @@ export function computeAwards(achievements, history) {
   return [...trophies, ...earnedAchievements];
 }
 
-/** The locked, non-secret achievement with the highest ratio of `progress` to `threshold`. The first one wins a tie. */
-export function findNearestAchievement(achievements) {
-  const candidates = achievements.filter(
-    ({ earnedAt, isSecret, measure }) => !earnedAt && !isSecret && measure !== 'manual',
-  );
+/** The non-secret achievement that `history` is proportionally closest to, with its `progress`. The first wins a tie. */
+export function findNearestAchievement(lockedAchievements, history) {
+  const candidates = lockedAchievements
+    .filter(({ isSecret, measure }) => !isSecret && measure !== 'manual')
+    .map(achievement => ({ ...achievement, progress: evaluateAchievement(achievement, history).progress }));
   return maxBy(candidates, ({ progress, threshold }) => progress / threshold) ?? null;
 }

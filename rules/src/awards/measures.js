@@ -80,6 +80,7 @@ export const MEASURES = {
   correctPicks: defineCountMeasure(),
   picks: defineCountMeasure({ isPermanent: true }),
   votes: defineCountMeasure({ isPermanent: true }),
+  cheers: defineCountMeasure({ isPermanent: true }),
   attendanceAnswers: defineCountMeasure({ isPermanent: true }),
   classes: defineCountMeasure({ isPermanent: true }),
   clubs: defineCountMeasure({ isPermanent: true }),

@@ -5,25 +5,25 @@ import { anyOf, insertMany } from '../../platform/database.js';
 /** Recomputes these players' lifetime stats in these sports from their games. */
 export async function refreshLifetimeStats(ctx, userIds, sports) {
   const { db, schoolId } = ctx;
-  const theirs = eb =>
+  const matchesPlayers = eb =>
     eb.and([eb('schoolId', '=', schoolId), eb('userId', '=', anyOf(userIds)), eb('sport', '=', anyOf(sports))]);
   const lines = await db
     .selectFrom('gamePlayers')
     .select(['userId', 'sport', 'result', 'countedValues', 'points', 'fantasy', 'sportsmanship'])
-    .where(theirs)
+    .where(matchesPlayers)
     .where('result', 'is not', null)
     .execute();
-  const careers = Object.values(groupBy(lines, line => line.userId + line.sport));
+  const lineGroups = Object.values(groupBy(lines, line => line.userId + line.sport));
 
-  await db.deleteFrom('lifetimeStats').where(theirs).execute();
+  await db.deleteFrom('lifetimeStats').where(matchesPlayers).execute();
   await insertMany(
     db,
     'lifetimeStats',
-    careers.map(career => ({
+    lineGroups.map(playerLines => ({
       schoolId,
-      userId: career[0].userId,
-      sport: career[0].sport,
-      ...sumLines(career),
+      userId: playerLines[0].userId,
+      sport: playerLines[0].sport,
+      ...sumLines(playerLines),
       updatedAt: ctx.now,
     })),
   );

@@ -1,0 +1,28 @@
+import { transactAtSchool } from '../../platform/transaction.js';
+import { backfillNextBatch } from './backfill.js';
+import { notifyDueAwards } from './notifyAwards.js';
+
+async function sendAwardNotices(parts) {
+  const rows = await parts.db
+    .selectFrom('awards')
+    .select('schoolId')
+    .distinct()
+    .where('notifyAt', '<=', parts.clock.now())
+    .execute();
+  for (const { schoolId } of rows) await transactAtSchool(parts, schoolId, notifyDueAwards);
+}
+
+// One transaction for each batch, so that a final waits for at most one batch.
+async function backfillAchievements(parts) {
+  const achievements = await parts.db
+    .selectFrom('achievements')
+    .select(['id', 'schoolId'])
+    .where('backfillCursor', 'is not', null)
+    .execute();
+  for (const { id, schoolId } of achievements) {
+    let hasMore = true;
+    while (hasMore) hasMore = await transactAtSchool(parts, schoolId, ctx => backfillNextBatch(ctx, id));
+  }
+}
+
+export const sweeps = { sendAwardNotices, backfillAchievements };

@@ -1,0 +1,3 @@
+export default {
+  private: 'This player keeps their card private',
+};

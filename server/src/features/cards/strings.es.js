@@ -1,0 +1,3 @@
+export default {
+  private: 'Este jugador mantiene su tarjeta privada',
+};

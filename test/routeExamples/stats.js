@@ -1,0 +1,6 @@
+export default {
+  'GET /me/stats': {
+    allowed: ['student', 'scorekeeper', 'otherAdmin'],
+    createRequest: ({ home }) => ({ sender: home.captain }),
+  },
+};
