@@ -8,16 +8,23 @@ const plan = (key, name, sport, weeksAgo, fields) => ({
   night: 0,
   divisions: { Open: 6 },
   roster: 7,
+  bracketSize: 4,
   ...fields,
 });
 
 /**
  * The demo's leagues. Each played its first round `weeksAgo`, `night` days after today's weekday, and one a week since.
- * `maya` puts the test logins on its first team, and `isLive` starts today's games in the current hour.
+ * `maya` puts the test logins on its first team, and `isLive` starts today's games in the current hour. A finished
+ * league, or one that `isInPlayoffs`, has a bracket of `bracketSize` teams, which that first team wins if `mayaWins`.
  */
 export const LEAGUE_PLANS = [
   plan('oldSoccer', 'Co-Rec Soccer', 'soccer', 70, { venues: ['North Field'], roster: 9, maya: true }),
-  plan('oldBasketball', 'Co-Rec Basketball', 'basketball', 57, { venues: COURTS, divisions: { Open: 8 }, maya: true }),
+  plan('oldBasketball', 'Co-Rec Basketball', 'basketball', 57, {
+    venues: COURTS,
+    divisions: { Open: 8 },
+    bracketSize: 8,
+    maya: true,
+  }),
   plan('oldGreek', 'Greek Dodgeball', 'dodgeball', 56, { venues: ['Court 4'], isGroupLeague: true }),
   plan('threes', '3v3 Basketball', 'basketball', 42, { venues: COURTS, roster: 4, maya: true, mayaWins: true }),
   plan('softball', 'Slow-Pitch Softball', 'softball', 42, { venues: ['Diamond 1'], roster: 10, night: 2 }),
@@ -48,6 +55,14 @@ export const LEAGUE_PLANS = [
     isLive: true,
   }),
   plan('hockey', 'Floor Hockey', 'hockey', 3, { venues: ['MAC Gym'], divisions: { Open: 7 }, night: 3, maya: true }),
+  plan('kickball', 'Co-Rec Kickball', 'kickball', 8, {
+    venues: ['Diamond 1'],
+    divisions: { Open: 8 },
+    roster: 9,
+    night: 2,
+    bracketSize: 6,
+    isInPlayoffs: true,
+  }),
   plan('ultimate', 'Open Ultimate', 'ultimate', -1, { venues: ['South Field'], divisions: { Open: 5 }, isOpen: true }),
   plan('dodgeball', 'Late-Night Dodgeball', 'dodgeball', -3, {
     venues: ['Court 4'],

@@ -1,7 +1,7 @@
 -- Set while staff have closed the league, so that a corrected championship does not reopen it.
 alter table leagues add column closed_at timestamptz;
 create index on leagues (school_id, season);
-create index leagues_unfinished on leagues (school_id, reg_closes, id) where status <> 'complete';
+create index on leagues (school_id, status);
 
 alter table teams add column roster_reminded_at timestamptz;
 

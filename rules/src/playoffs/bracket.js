@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import isMatch from 'lodash/isMatch.js';
 import { SIDES, isFinished, winnerSide } from '../games/results.js';
 
 export const MAX_BRACKET_TEAMS = 64;
@@ -17,17 +18,25 @@ function listSeedOrder(roundCount) {
 /** Whether `game` has a score or result that was entered for its current teams. */
 export const hasEnteredResult = game => !game.isWalkover && (isFinished(game) || game.homeScore != null);
 
-function findAbsentSide(entrants) {
+/** Returns the `homeTeamId` and `awayTeamId` that the game of a match should have. */
+export const getMatchTeamIds = ({ home, away }) => ({
+  homeTeamId: home.team?.id ?? null,
+  awayTeamId: away.team?.id ?? null,
+});
+
+function findAbsentSide(entrants, game) {
+  if (game && hasEnteredResult(game)) return null;
+  // A recorded walkover stands even if its winner withdraws afterwards.
+  if (game?.forfeitedBy && isMatch(game, getMatchTeamIds(entrants))) return game.forfeitedBy;
   const absentSides = SIDES.filter(side => !entrants[side].team || entrants[side].team.isWithdrawn);
   return absentSides.length === 2 ? 'both' : (absentSides[0] ?? null);
 }
 
 function resolveMatch(entrants, game) {
   if (!SIDES.every(side => entrants[side].isDecided)) return { absentSide: null, winner: UNDECIDED };
-  const isEntered = Boolean(game) && hasEnteredResult(game);
-  const absentSide = isEntered ? null : findAbsentSide(entrants);
-  if (!absentSide && !(isEntered && isFinished(game))) return { absentSide, winner: UNDECIDED };
+  const absentSide = findAbsentSide(entrants, game);
   const result = absentSide ? { status: 'forfeit', forfeitedBy: absentSide } : game;
+  if (!result || !isFinished(result)) return { absentSide, winner: UNDECIDED };
   return { absentSide, winner: entrants[winnerSide(result)] ?? NO_TEAM };
 }
 
@@ -47,7 +56,8 @@ export function resolveBracket(seeds, games = []) {
     const roundMatches = chunk(entrants, 2).map(([home, away], position) => {
       const game = games.find(candidate => candidate.round === round && candidate.position === position);
       const isBye = round === 1 && !away.team;
-      return { round, position, home, away, isBye, game, ...resolveMatch({ home, away }, game) };
+      const outcome = isBye ? { absentSide: 'away', winner: home } : resolveMatch({ home, away }, game);
+      return { round, position, home, away, isBye, game, ...outcome };
     });
     matches.push(...roundMatches);
     entrants = roundMatches.map(match => match.winner);
@@ -58,12 +68,6 @@ export function resolveBracket(seeds, games = []) {
 /** Whether the winner of `match` plays in `nextMatch`. Either may also be a game with `round` and `position`. */
 export const isFeeder = (match, nextMatch) =>
   match.round + 1 === nextMatch.round && Math.floor(match.position / 2) === nextMatch.position;
-
-/** Returns the `homeTeamId` and `awayTeamId` that the game of `match` should have. */
-export const getMatchTeamIds = match => ({
-  homeTeamId: match.home.team?.id ?? null,
-  awayTeamId: match.away.team?.id ?? null,
-});
 
 export function formatRoundName(round, roundCount, t) {
   const key = ['final', 'semifinals', 'quarterfinals'][roundCount - round] ?? 'roundOf';

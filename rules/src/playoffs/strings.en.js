@@ -1,1 +1,8 @@
-export default {};
+export default {
+  rounds: {
+    final: 'Final',
+    semifinals: 'Semifinals',
+    quarterfinals: 'Quarterfinals',
+    roundOf: 'Round of {{teamCount}}',
+  },
+};

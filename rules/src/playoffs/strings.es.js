@@ -1,1 +1,8 @@
-export default {};
+export default {
+  rounds: {
+    final: 'Final',
+    semifinals: 'Semifinales',
+    quarterfinals: 'Cuartos de final',
+    roundOf: 'Ronda de {{teamCount}}',
+  },
+};

@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'LeagueBrowser', path: 'leagues', load: () => import('./screens/LeagueBrowserScreen') },
+  { name: 'LeagueDetail', path: 'leagues/:id', load: () => import('./screens/LeagueDetailScreen') },
+];

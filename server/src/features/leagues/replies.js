@@ -1,6 +1,16 @@
 import { bool, number, text, time } from '../../platform/reply.js';
 
-export const divisionReply = { id: text, leagueId: text, name: text, maxTeams: number, teamCount: number };
+export const divisionReply = {
+  id: text,
+  leagueId: text,
+  name: text,
+  maxTeams: number,
+  teamCount: number,
+  nights: [number],
+  fromTime: text,
+  toTime: text,
+  bracketId: text,
+};
 
 export const leagueReply = {
   id: text,
@@ -20,6 +30,19 @@ export const leagueReply = {
   maxRoster: number,
   gameMinutes: number,
   playersNeeded: number,
+  blockedTimesLimit: number,
+  playoffTeams: number,
+  playoffMinSportsmanship: number,
+  playoffMaxForfeits: number,
   myTeamId: text,
+  myDivisionId: text,
   divisions: [divisionReply],
+};
+
+export const leagueDetailReply = { ...leagueReply, rulesText: text };
+
+export const weekReply = {
+  startDate: text,
+  gameCount: number,
+  byes: [{ id: text, name: text, color: text, date: text }],
 };

@@ -1,1 +1,30 @@
-export default { unknownSport: 'Choose one of the listed sports', log: { created: '{{actor}} created {{league}}' } };
+export default {
+  unknownSport: 'Choose one of the listed sports',
+  sportLocked: 'The sport cannot change once the league has games',
+  groupFlagLocked: 'This cannot change once teams have registered',
+  rosterTooLarge: '{{team}} already has {{memberCount}} players',
+  tooManyTeams: 'This division already has {{teamCount}} teams',
+  divisionNotEmpty: '{{division}} still has teams. Move them to another division first.',
+  notEmpty: 'A league with teams cannot be deleted. Close it instead.',
+  alreadyCopied: '{{season}} already has a league named {{league}}',
+  gameInProgress: 'A game of this league is in progress. Finish or suspend it first.',
+  cannot: {
+    open: 'Only a draft can be opened',
+    unpublish: 'Only an open league with no teams can go back to draft',
+    closeRegistration: 'Registration is not open',
+    close: 'Only an open or running league can be closed',
+    reopen: 'Only a complete league can be reopened',
+  },
+  log: {
+    created: '{{actor}} created {{league}}',
+    updated: '{{actor}} edited {{league}}',
+    deleted: '{{actor}} deleted {{league}}',
+    copied_one: '{{actor}} copied {{league}} to {{season}}',
+    copied_other: '{{actor}} copied {{count}} leagues to {{season}}',
+    open: '{{actor}} opened {{league}}',
+    unpublish: '{{actor}} took {{league}} back to draft',
+    closeRegistration: '{{actor}} closed registration for {{league}}',
+    close: '{{actor}} closed {{league}}',
+    reopen: '{{actor}} reopened {{league}}',
+  },
+};

@@ -1,1 +1,30 @@
-export default { unknownSport: 'Elige uno de los deportes de la lista', log: { created: '{{actor}} creó {{league}}' } };
+export default {
+  unknownSport: 'Elige uno de los deportes de la lista',
+  sportLocked: 'El deporte no se puede cambiar si la liga ya tiene partidos',
+  groupFlagLocked: 'Esto no se puede cambiar si ya hay equipos inscritos',
+  rosterTooLarge: '{{team}} ya tiene {{memberCount}} jugadores',
+  tooManyTeams: 'Esta división ya tiene {{teamCount}} equipos',
+  divisionNotEmpty: '{{division}} todavía tiene equipos. Muévelos antes a otra división.',
+  notEmpty: 'Una liga con equipos no se puede eliminar, pero sí cerrar.',
+  alreadyCopied: '{{season}} ya tiene una liga llamada {{league}}',
+  gameInProgress: 'Hay un partido de esta liga en juego. Termínalo o suspéndelo antes.',
+  cannot: {
+    open: 'Solo se puede abrir un borrador',
+    unpublish: 'Solo una liga abierta y sin equipos puede volver a borrador',
+    closeRegistration: 'La inscripción no está abierta',
+    close: 'Solo se puede cerrar una liga abierta o en curso',
+    reopen: 'Solo se puede reabrir una liga finalizada',
+  },
+  log: {
+    created: '{{actor}} creó {{league}}',
+    updated: '{{actor}} editó {{league}}',
+    deleted: '{{actor}} eliminó {{league}}',
+    copied_one: '{{actor}} copió {{league}} a {{season}}',
+    copied_other: '{{actor}} copió {{count}} ligas a {{season}}',
+    open: '{{actor}} abrió {{league}}',
+    unpublish: '{{actor}} devolvió {{league}} a borrador',
+    closeRegistration: '{{actor}} cerró la inscripción de {{league}}',
+    close: '{{actor}} cerró {{league}}',
+    reopen: '{{actor}} reabrió {{league}}',
+  },
+};

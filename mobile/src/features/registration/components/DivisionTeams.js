@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, List, ListRow, Loaded, Pinnie, Skeleton, Text } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { describeNights } from '../../leagues/descriptions';
+import { useDivisionTeams } from '../registrationApi';
+import RosterStateBadge from './RosterStateBadge';
+
+const joinParts = parts => parts.filter(Boolean).join(' · ');
+
+const DivisionTeams = ({ league, division }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const capacity = t('leagues.capacity', { teamCount: division.teamCount, count: division.maxTeams });
+  const describeRoster = team =>
+    joinParts([
+      team.groupName,
+      t('registration.playerCount', { count: team.memberCount }),
+      team.rosterState === 'short' && t('registration.needsMore', { count: league.minRoster - team.memberCount }),
+    ]);
+
+  return (
+    <>
+      <Text tone="muted">{joinParts([division.name, capacity, describeNights(division, t, format)])}</Text>
+      <Loaded read={useDivisionTeams(division)} skeleton={<Skeleton height={56} />}>
+        {({ items }) =>
+          items.length ? (
+            <List>
+              {items.map(team => (
+                <ListRow
+                  key={team.id}
+                  to={`/teams/${team.id}`}
+                  start={<Pinnie name={team.name} color={team.color} size={32} />}
+                  title={team.name}
+                  subtitle={describeRoster(team)}
+                  highlight={team.id === league.myTeamId}
+                  end={<RosterStateBadge state={team.rosterState} />}
+                />
+              ))}
+            </List>
+          ) : (
+            <EmptyState icon="account-group" title={t('leagues.noTeams')} body={t('leagues.noTeamsBody')} />
+          )
+        }
+      </Loaded>
+    </>
+  );
+};
+
+export default DivisionTeams;

@@ -1,0 +1,4 @@
+import { useRead } from '../../api';
+
+export const useStandings = divisionId =>
+  useRead(`/divisions/${divisionId}/standings`, { topics: [`division:${divisionId}`] });
