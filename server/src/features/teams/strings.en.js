@@ -40,6 +40,7 @@ export default {
     captainChanged: '{{actor}} made {{subject}} captain of {{team}}',
     playerAdded: '{{actor}} added {{subject}} to {{team}}',
     playerInvited: '{{actor}} invited {{subject}} to {{team}}',
+    rosterInvited: '{{actor}} invited a past roster to {{team}}',
     playerRemoved: '{{actor}} removed {{subject}} from {{team}}',
     playerMoved: '{{actor}} moved {{subject}} from {{sourceTeam}} to {{team}}',
     withdrawn: '{{actor}} withdrew {{team}}',

@@ -43,6 +43,7 @@ export default {
     captainChanged: '{{actor}} nombró a {{subject}} capitán de {{team}}',
     playerAdded: '{{actor}} añadió a {{subject}} a {{team}}',
     playerInvited: '{{actor}} invitó a {{subject}} a {{team}}',
+    rosterInvited: '{{actor}} invitó a una plantilla anterior a {{team}}',
     playerRemoved: '{{actor}} dio de baja a {{subject}} de {{team}}',
     playerMoved: '{{actor}} pasó a {{subject}} de {{sourceTeam}} a {{team}}',
     withdrawn: '{{actor}} retiró a {{team}}',

@@ -1,0 +1,3 @@
+export default {
+  titles: { cancelled: 'Cancelled: {{title}}', postponed: 'Postponed: {{title}}', forfeit: 'Forfeit: {{title}}' },
+};

@@ -1,0 +1,7 @@
+export default {
+  titles: {
+    cancelled: 'Cancelado: {{title}}',
+    postponed: 'Aplazado: {{title}}',
+    forfeit: 'Incomparecencia: {{title}}',
+  },
+};
