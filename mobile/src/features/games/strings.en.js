@@ -113,6 +113,11 @@ export default {
     rank: '{{before}} to {{after}}',
     previously: 'Was {{before}}',
     noGame: 'No game',
+    awardKinds: {
+      trophy: 'Trophy: {{title}}',
+      achievement: 'Achievement: {{title}}',
+      honor: 'Season honor: {{title}}',
+    },
     granted: 'Awarded',
     revoked: 'Taken back',
     offline: 'The preview needs a connection',

@@ -114,6 +114,7 @@ export default {
     rank: 'De {{before}} a {{after}}',
     previously: 'Antes {{before}}',
     noGame: 'Sin partido',
+    awardKinds: { trophy: 'Trofeo: {{title}}', achievement: 'Logro: {{title}}', honor: 'Distinción: {{title}}' },
     granted: 'Se otorga',
     revoked: 'Se retira',
     offline: 'La vista previa necesita conexión',

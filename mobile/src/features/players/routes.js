@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'PlayerDirectory', path: 'admin/players', load: () => import('./screens/PlayerDirectoryScreen') },
+  { name: 'PlayerRecord', path: 'admin/players/:id', load: () => import('./screens/PlayerRecordScreen') },
+];

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Staff', path: 'admin/staff', load: () => import('./screens/StaffScreen') }];

@@ -1,1 +1,23 @@
-export default {};
+export default {
+  add: 'Add staff',
+  addBody: 'Staff need an account at this school, with an email address that they have confirmed in Settings.',
+  role: 'Role',
+  roles: { admin: 'Admin', scorekeeper: 'Scorekeeper' },
+  sections: { admin: 'Admins', scorekeeper: 'Scorekeepers' },
+  descriptions: {
+    admin: 'Admins can change everything, including who is on the staff.',
+    scorekeeper: 'Scorekeepers keep score in chosen leagues, never in their own games.',
+  },
+  appointed: { admin: '{{name}} is an admin', scorekeeper: '{{name}} can keep score' },
+  appointmentWrite: 'Staff role for {{name}}',
+  lastAdmin: 'The only admin. Add another before stepping down.',
+  noScorekeepers: 'No scorekeepers yet',
+  noScorekeepersBody: 'Choose Add staff to let a student check players in and keep score from their phone.',
+  noLeagues: 'Create a league first, then assign it here.',
+  edit: 'Change the role of {{name}}',
+  remove: 'Remove {{name}} from the staff',
+  removeTitle: 'Remove {{name}} from the staff?',
+  removeBody: 'They lose staff access at once, on every device. Their account, teams and the scores they entered stay.',
+  removeSelfBody: 'You lose the admin console at once, and only another admin can give it back.',
+  removed: '{{name}} was removed from the staff',
+};

@@ -1,19 +1,31 @@
 import { sql } from 'kysely';
-import { rowsOf } from '../../platform/database.js';
+import { notAllowed } from '../../platform/errors.js';
 
-/** Admins score any game. A scorekeeper scores those of their leagues, except their own team's. */
+/** A condition on `games as g`. Admins score any game. A scorekeeper scores their leagues' games, except their own. */
+export function matchScorableGames(ctx) {
+  if (ctx.isAdmin) return sql`true`;
+  return sql`exists (
+    select from scorekeepers k
+    where k.user_id = ${ctx.user.id} and k.league_id = g.league_id
+      and not exists (
+        select from memberships
+        where user_id = k.user_id and status = 'active' and team_id in (g.home_team_id, g.away_team_id)
+      )
+      and not exists (select from game_players where game_id = g.id and user_id = k.user_id)
+  )`;
+}
+
 export async function mayScore(ctx, game) {
   if (ctx.isAdmin) return true;
-  const grants = await rowsOf(
-    ctx.db,
-    sql`
-      select 1 from scorekeepers k
-      where k.user_id = ${ctx.user.id} and k.league_id = ${game.leagueId}
-        and not exists (
-          select from memberships
-          where user_id = k.user_id and status = 'active' and team_id in (${game.homeTeamId}, ${game.awayTeamId})
-        )
-        and not exists (select from game_players where game_id = ${game.id} and user_id = k.user_id)`,
-  );
-  return grants.length > 0;
+  const scorableGame = await ctx.db
+    .selectFrom('games as g')
+    .select('g.id')
+    .where('g.id', '=', game.id)
+    .where(matchScorableGames(ctx))
+    .executeTakeFirst();
+  return Boolean(scorableGame);
+}
+
+export async function assertMayScore(ctx, game) {
+  if (!(await mayScore(ctx, game))) throw notAllowed('games.notYourGame');
 }

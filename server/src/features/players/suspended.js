@@ -1,14 +1,13 @@
 import { anyOf } from '../../platform/database.js';
+import { matchActiveSuspensions } from './queries.js';
 
-/** Which of these people are suspended now, as a set of ids. */
+/** Returns the set of `userIds` that have an active suspension. */
 export async function suspendedAmong(ctx, userIds) {
   const rows = await ctx.db
     .selectFrom('suspensions')
     .select('userId')
-    .where('schoolId', '=', ctx.schoolId)
     .where('userId', '=', anyOf(userIds))
-    .where('startsAt', '<=', ctx.now)
-    .where(eb => eb('endsAt', 'is', null).or('endsAt', '>', ctx.now))
+    .where(matchActiveSuspensions(ctx))
     .execute();
   return new Set(rows.map(row => row.userId));
 }

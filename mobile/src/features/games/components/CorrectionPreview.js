@@ -4,17 +4,20 @@ import { Badge, Banner, IconDisc, Labeled, List, ListRow, Pinnie, Skeleton, Text
 import { useFormat } from '../../../i18n/useFormat';
 import { formatMatchup } from '../gameText';
 
-const StandingChange = ({ change: { name, color, before, after } }) => {
+const AWARD_ICONS = { trophy: 'trophy', achievement: 'medal', honor: 'star-circle' };
+
+const StandingChange = ({ change: { before, after } }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const formatStanding = standing => t('games.preview.standing', { ...standing, record: format.record(standing) });
   const hasRisen = after.rank < before.rank;
   return (
     <ListRow
-      start={<Pinnie name={name} color={color} />}
-      title={name}
+      start={<Pinnie name={after.name} color={after.color} />}
+      title={after.name}
       subtitle={t('games.preview.change', { before: formatStanding(before), after: formatStanding(after) })}
       end={
+        before.rank !== null &&
         after.rank !== before.rank && (
           <Badge
             tone={hasRisen ? 'win' : 'loss'}
@@ -39,13 +42,13 @@ const BracketChange = ({ change: { before, after } }) => {
   );
 };
 
-const AwardChange = ({ change: { title, isGranted, playerNames } }) => {
+const AwardChange = ({ change: { kind, title, isGranted, playerNames } }) => {
   const { t } = useTranslation();
   const tone = isGranted ? 'win' : 'loss';
   return (
     <ListRow
-      start={<IconDisc icon="trophy" tone={tone} />}
-      title={title}
+      start={<IconDisc icon={AWARD_ICONS[kind]} tone={tone} />}
+      title={t(`games.preview.awardKinds.${kind}`, { title })}
       subtitle={playerNames.join(', ')}
       end={<Badge tone={tone} label={t(isGranted ? 'games.preview.granted' : 'games.preview.revoked')} />}
     />

@@ -4,7 +4,7 @@ import { IconButton, Row, Text } from '../../../components';
 const RATINGS = [1, 2, 3, 4, 5];
 
 /** A sportsmanship rating from 1 to 5. Pressing the selected star sets `value` to null. */
-const RatingPicker = ({ label, value, onChange }) => {
+const RatingPicker = ({ label, value, hideName, onChange }) => {
   const { t } = useTranslation();
   return (
     <Row wrap>
@@ -21,9 +21,11 @@ const RatingPicker = ({ label, value, onChange }) => {
           />
         ))}
       </Row>
-      <Text variant="label" tone={value ? 'accent' : 'muted'}>
-        {value ? t(`games.ratings.${value}`) : t('games.notRated')}
-      </Text>
+      {!hideName && (
+        <Text variant="label" tone={value ? 'accent' : 'muted'}>
+          {value ? t(`games.ratings.${value}`) : t('games.notRated')}
+        </Text>
+      )}
     </Row>
   );
 };

@@ -1,0 +1,126 @@
+import { SIDES, isCalledOff } from '@pinnie/rules/games';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Card, Columns, IconButton, Row, Screen, Stack, Tabs, WaitingBadge } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { useParam } from '../../../navigation';
+import { useLayout } from '../../../theme/useLayout';
+import ForfeitSheet from '../../games/components/ForfeitSheet';
+import GameStatusBadge from '../../games/components/GameStatusBadge';
+import ResultSheet from '../../games/components/ResultSheet';
+import { getVenueName } from '../../games/gameText';
+import { getGameRecord } from '../../games/gameWrites';
+import { listStatLines } from '../scoresheetWrites';
+import { usePrintScoresheets } from '../usePrintScoresheets';
+import { useScoreEditor } from '../useScoreEditor';
+import CheckInPanel from './CheckInPanel';
+import ScoreControls from './ScoreControls';
+import ScoreHistory from './ScoreHistory';
+import ScoringPanel from './ScoringPanel';
+import SportsmanshipPanel from './SportsmanshipPanel';
+import TeamScores from './TeamScores';
+
+const TABS = ['checkIn', 'scoring', 'sportsmanship', 'history'];
+const TEAM_PANELS = { checkIn: CheckInPanel, scoring: ScoringPanel, sportsmanship: SportsmanshipPanel };
+
+const ScoresheetEditor = ({ storedScoresheet }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isWide } = useLayout();
+  const printScoresheets = usePrintScoresheets();
+  const editor = useScoreEditor(storedScoresheet);
+  const { scoresheet } = editor;
+  const [defaultTab] = useState(scoresheet.status === 'scheduled' ? 'checkIn' : 'scoring');
+  const [tabParam, setTab] = useParam('tab');
+  const [selection, setSelection] = useState({ side: 'home', userId: null });
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const tab = TABS.includes(tabParam) ? tabParam : defaultTab;
+  const TeamPanel = TEAM_PANELS[tab];
+  const PanelLayout = isWide ? Row : Stack;
+  const visibleSides = isWide || tab === 'sportsmanship' ? SIDES : [selection.side];
+  const isScorable = !isCalledOff(scoresheet) && scoresheet.status !== 'forfeit';
+  const controls = isScorable && (
+    <ScoreControls
+      editor={editor}
+      selection={selection}
+      tab={tab}
+      onChangeTab={setTab}
+      onForfeit={() => setOpenSheet('forfeit')}
+      onFinish={() => setOpenSheet('result')}
+    />
+  );
+  const headerIcons = (
+    <>
+      <Stack gap="xs" align="flex-end">
+        <GameStatusBadge status={scoresheet.status} />
+        <WaitingBadge record={getGameRecord(scoresheet.id)} />
+      </Stack>
+      <IconButton
+        icon="printer"
+        tone="muted"
+        label={t('scoring.printOne')}
+        onPress={() => printScoresheets([scoresheet])}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('common.menu.scores')}
+      subtitle={`${getVenueName(scoresheet)} · ${format.time(scoresheet.startsAt)}`}
+      icons={headerIcons}
+      footer={!isWide && tab !== 'history' && controls}
+    >
+      {!isScorable && (
+        <Banner
+          title={t(`scoring.notScorable.${scoresheet.status}`)}
+          body={t('scoring.notScorableBody')}
+          to={`/games/${scoresheet.id}`}
+        />
+      )}
+      <Columns side={isWide && controls && <Card gap="sm">{controls}</Card>}>
+        <TeamScores
+          scoresheet={scoresheet}
+          selectedSide={selection.side}
+          onSelect={side => setSelection({ side, userId: null })}
+        />
+        <Tabs
+          options={TABS.map(value => ({ value, label: t(`scoring.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        {tab === 'history' ? (
+          <ScoreHistory scoresheet={scoresheet} onRestored={editor.resetEdits} />
+        ) : (
+          <PanelLayout gap="md" align={isWide ? 'flex-start' : 'stretch'}>
+            {visibleSides.map(side => (
+              <Stack key={side} gap="sm" grow={isWide}>
+                <TeamPanel
+                  editor={editor}
+                  side={side}
+                  isScorable={isScorable}
+                  selectedUserId={selection.userId}
+                  onSelect={userId => setSelection({ side, userId })}
+                />
+              </Stack>
+            ))}
+          </PanelLayout>
+        )}
+      </Columns>
+      {openSheet === 'forfeit' && <ForfeitSheet game={scoresheet} onClose={closeSheet} />}
+      {openSheet === 'result' && (
+        <ResultSheet
+          game={scoresheet}
+          stats={listStatLines(scoresheet)}
+          lines={scoresheet.players}
+          onSaved={editor.resetEdits}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ScoresheetEditor;

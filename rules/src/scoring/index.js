@@ -1,0 +1,3 @@
+export { applyKeyPress, listKeypadKeys, revertKeyPress } from './keypad.js';
+export { createRestoreChange } from './restore.js';
+export { parseResultInput } from './resultInput.js';

@@ -1,0 +1,19 @@
+import { fold } from '@pinnie/rules/text';
+import { sql } from 'kysely';
+import { containing } from '../../platform/database.js';
+
+const MAX_SEARCH_TERMS = 5;
+const TERM_SEPARATOR = /[\s,.'’-]+/;
+
+/**
+ * A condition on `users as u`: the name contains every term of `text` in any order, ignoring case, accents and
+ * punctuation, or the email address starts with `text`.
+ */
+export function matchPlayerSearch(text) {
+  const foldedText = fold(text);
+  const terms = foldedText.split(TERM_SEPARATOR).filter(Boolean).slice(0, MAX_SEARCH_TERMS);
+  if (terms.length === 0) return sql`false`;
+  const nameConditions = terms.map(term => sql`u.search_name like ${containing(term)}`);
+  const emailPrefixPattern = containing(foldedText).slice(1);
+  return sql`(${sql.join(nameConditions, sql` and `)} or u.email like ${emailPrefixPattern})`;
+}

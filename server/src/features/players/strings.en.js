@@ -1,0 +1,30 @@
+export default {
+  notInGame: 'This player is on neither team in that game',
+  pastDate: 'Choose today or a later day',
+  notSuspended: 'This player is not suspended',
+  exportTooLarge: 'An export holds at most {{max}} players. Narrow it with a filter.',
+  yes: 'Yes',
+  no: 'No',
+  columns: {
+    displayName: 'Name',
+    email: 'Email',
+    games: 'Games',
+    wins: 'Wins',
+    points: 'Points',
+    sportsmanship: 'Sportsmanship',
+    needsWaiver: 'Waiver missing',
+    isSuspended: 'Suspended',
+  },
+  notice: {
+    ejected: { title: 'An ejection was recorded', body: 'Staff will review it. The details are on your Play tab.' },
+    dismissed: { title: 'Your ejection was reviewed', body: 'Staff closed it with no further action.' },
+    suspended: { title: 'You are suspended from play', body: 'The reason and how long it lasts are on your Play tab.' },
+    reinstated: { title: 'You can play again', body: 'Staff have lifted your suspension.' },
+  },
+  log: {
+    ejected: '{{actor}} recorded an ejection of {{subject}}',
+    dismissed: '{{actor}} closed an ejection of {{subject}} with no further action',
+    suspended: '{{actor}} suspended {{subject}}',
+    reinstated: '{{actor}} reinstated {{subject}}',
+  },
+};

@@ -1,0 +1,30 @@
+export default {
+  notInGame: 'Esta persona no está en ninguno de los equipos de ese partido',
+  pastDate: 'Elige hoy o un día posterior',
+  notSuspended: 'Esta persona no tiene una suspensión',
+  exportTooLarge: 'Una exportación admite {{max}} jugadores como máximo. Redúcela con un filtro.',
+  yes: 'Sí',
+  no: 'No',
+  columns: {
+    displayName: 'Nombre',
+    email: 'Correo',
+    games: 'Partidos',
+    wins: 'Victorias',
+    points: 'Puntos',
+    sportsmanship: 'Deportividad',
+    needsWaiver: 'Falta la exención',
+    isSuspended: 'Con suspensión',
+  },
+  notice: {
+    ejected: { title: 'Se registró una expulsión', body: 'El personal la revisará. Los detalles están en Jugar.' },
+    dismissed: { title: 'Se revisó tu expulsión', body: 'El personal la cerró sin más medidas.' },
+    suspended: { title: 'Tienes una suspensión', body: 'El motivo y la duración están en Jugar.' },
+    reinstated: { title: 'Ya puedes volver a jugar', body: 'El personal levantó tu suspensión.' },
+  },
+  log: {
+    ejected: '{{actor}} registró una expulsión de {{subject}}',
+    dismissed: '{{actor}} cerró una expulsión de {{subject}} sin más medidas',
+    suspended: '{{actor}} suspendió a {{subject}}',
+    reinstated: '{{actor}} levantó la suspensión de {{subject}}',
+  },
+};

@@ -1,0 +1,3 @@
+const publishClearanceChange = ctx => ctx.changed('clearance');
+
+export default { memberJoined: publishClearanceChange, memberLeft: publishClearanceChange };
