@@ -1,1 +1,31 @@
-export default {};
+export default {
+  title: "Who's coming",
+  yes: "I'm in",
+  no: "Can't make it",
+  selected: '{{label}}, your answer',
+  enough_one: '1 is in, enough to play',
+  enough_other: '{{count}} are in, enough to play',
+  notEnough_zero: 'Nobody is in yet, {{required}} needed to play',
+  notEnough_one: '1 is in, {{required}} needed to play',
+  notEnough_other: '{{count}} are in, {{required}} needed to play',
+  groups: { attending: 'In', unanswered: 'No answer', declined: 'Out' },
+  short: 'Short',
+  shortTitle: 'Your team looks short',
+  shortBody: 'Find more players, or concede now so that nobody travels for nothing.',
+  nudge_one: 'Nudge 1 player',
+  nudge_other: 'Nudge {{count}} players',
+  findFreeAgent: 'Find a free agent',
+  conceded: '{{team}} conceded',
+  concededBody: 'Forfeit with notice · {{when}}',
+  concede: {
+    action: 'Concede',
+    title: 'Concede to {{opponent}}?',
+    body: 'They get the win, and you get a forfeit with notice. Both teams and staff are told now. Only staff can undo it.',
+    confirm: 'Concede game',
+  },
+  writes: {
+    answer: 'Your answer for {{game}}',
+    nudge: { label: 'Nudge your team about {{game}}', done: 'Nudge sent' },
+    concede: { label: 'Concede {{game}}', done: 'Both teams and staff have been told' },
+  },
+};

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  title: 'Quién viene',
+  yes: 'Voy',
+  no: 'No puedo ir',
+  selected: '{{label}}, tu respuesta',
+  enough_one: 'Va 1, suficiente para jugar',
+  enough_other: 'Van {{count}}, suficientes para jugar',
+  notEnough_zero: 'Aún no va nadie; el mínimo es {{required}}',
+  notEnough_one: 'Va 1; el mínimo es {{required}}',
+  notEnough_other: 'Van {{count}}; el mínimo es {{required}}',
+  groups: { attending: 'Van', unanswered: 'Sin respuesta', declined: 'No van' },
+  short: 'Incompleto',
+  shortTitle: 'Parece que faltan jugadores',
+  shortBody: 'Busca más jugadores o cede el partido ahora para que nadie vaya en vano.',
+  nudge_one: 'Avisar a 1',
+  nudge_other: 'Avisar a {{count}}',
+  findFreeAgent: 'Buscar agente libre',
+  conceded: '{{team}} cedió el partido',
+  concededBody: 'Incomparecencia con aviso · {{when}}',
+  concede: {
+    action: 'Ceder',
+    title: '¿Ceder el partido a {{opponent}}?',
+    body: 'El rival gana y cuenta como incomparecencia con aviso. Avisaremos ahora a ambos equipos y al personal. Solo el personal puede deshacerlo.',
+    confirm: 'Ceder el partido',
+  },
+  writes: {
+    answer: 'Tu respuesta para {{game}}',
+    nudge: { label: 'Avisar a tu equipo sobre {{game}}', done: 'Aviso enviado' },
+    concede: { label: 'Ceder {{game}}', done: 'Avisamos a ambos equipos y al personal' },
+  },
+};

@@ -29,20 +29,25 @@ export function useTeamRole(team) {
 
 export const getMemberRecord = (teamId, userId) => `member:${teamId}:${userId}`;
 
-/** The writes on `team`. Each has a `label` and a `done` message under `teams.writes`. */
-export function useTeamActions(team) {
+/**
+ * Returns `sendWrite(key, method, path, { data, player })` for routes under `/teams/:id`. The write's outbox label and
+ * success message are `${keyPrefix}.${key}.label` and `.done`.
+ */
+export function useSendTeamWrite(team, keyPrefix) {
   const { t } = useTranslation();
   const send = useSend();
-
-  function sendWrite(key, method, path, { data, player } = {}) {
+  return (key, method, path, { data, player } = {}) => {
     const values = { team: team.name, name: player?.displayName };
     const record = player ? getMemberRecord(team.id, player.userId) : `team:${team.id}`;
     return send(
-      { method, url: `/teams/${team.id}${path}`, data, record, label: t(`teams.writes.${key}.label`, values) },
-      { done: t(`teams.writes.${key}.done`, values) },
+      { method, url: `/teams/${team.id}${path}`, data, record, label: t(`${keyPrefix}.${key}.label`, values) },
+      { done: t(`${keyPrefix}.${key}.done`, values) },
     );
-  }
+  };
+}
 
+export function useTeamActions(team) {
+  const sendWrite = useSendTeamWrite(team, 'teams.writes');
   return {
     updateTeam: data => sendWrite('update', 'PATCH', '', { data }),
     resetInviteCode: () => sendWrite('resetCode', 'POST', '/invite-code'),

@@ -45,10 +45,7 @@ const CreateTeamForm = ({ league, divisionId }) => {
   const { divisionId: selectedDivisionId, ...team } = useWatch({ control: form.control });
   const isDivisionFull = useFormState({ control: form.control }).errors.root?.type === 'teams.divisionFull';
   const division = league.divisions.find(({ id }) => id === selectedDivisionId) ?? league.divisions[0];
-  const divisionHint = [
-    t('teams.create.vacancies', { count: getVacancyCount(division) }),
-    getNightsLabel(division.nights),
-  ];
+  const divisionHint = [t('teams.vacancies', { count: getVacancyCount(division) }), getNightsLabel(division.nights)];
 
   return (
     <>

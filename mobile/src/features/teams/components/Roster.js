@@ -1,9 +1,12 @@
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, List, PlayerRow, Section, Text, WaitingBadge } from '../../../components';
-import { getMemberRecord, useTeamRole } from '../teamsApi';
+import { Badge, Button, IconButton, List, PlayerRow, Section, Text } from '../../../components';
+import InvitedPlayers from '../../recruiting/components/InvitedPlayers';
+import { useTeamRole } from '../teamsApi';
+import AddPlayerSheet from './AddPlayerSheet';
 import MemberSheet from './MemberSheet';
+import MemberWaitingBadge from './MemberWaitingBadge';
 import RosterStatus from './RosterStatus';
 
 const MemberRow = ({ team, member, onManage }) => {
@@ -14,7 +17,7 @@ const MemberRow = ({ team, member, onManage }) => {
       player={member}
       subtitle={member.gameCount > 0 && t('teams.member.totals', { count: member.gameCount, points: member.points })}
       badge={member.isCaptain && <Badge icon="crown" label={t('teams.captain')} />}
-      end={<WaitingBadge record={getMemberRecord(team.id, member.userId)} />}
+      end={<MemberWaitingBadge team={team} userId={member.userId} />}
       action={onManage && <IconButton icon="dots-vertical" tone="muted" label={manageLabel} onPress={onManage} />}
     />
   );
@@ -24,6 +27,7 @@ const Roster = ({ team }) => {
   const { t } = useTranslation();
   const { isAdmin, canManage } = useTeamRole(team);
   const [selectedMember, setSelectedMember] = useState(null);
+  const [isAdding, setAdding] = useState(false);
   if (team.withdrawnAt) return null;
 
   const canManageMember = member => canManage && (isAdmin || !member.isCaptain);
@@ -43,6 +47,11 @@ const Roster = ({ team }) => {
           ))}
         </List>
       )}
+      {isAdmin && team.rosterSize < team.maxRoster && (
+        <Button kind="dashed" icon="account-plus" label={t('teams.roster.add')} onPress={() => setAdding(true)} />
+      )}
+      {canManage && <InvitedPlayers team={team} />}
+      {isAdding && <AddPlayerSheet team={team} onClose={() => setAdding(false)} />}
       {selectedMember && <MemberSheet team={team} member={selectedMember} onClose={() => setSelectedMember(null)} />}
     </Section>
   );

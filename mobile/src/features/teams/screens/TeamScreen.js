@@ -3,6 +3,8 @@ import { Banner, Columns, Loaded, Screen, Skeleton, Tabs } from '../../../compon
 import { useParam } from '../../../navigation';
 import { useLayout } from '../../../theme/useLayout';
 import TrophyShelf from '../../awards/components/TrophyShelf';
+import JoinRequests from '../../recruiting/components/JoinRequests';
+import JoinTeamPrompt from '../../recruiting/components/JoinTeamPrompt';
 import WaiverBanner from '../../waivers/components/WaiverBanner';
 import InviteCard from '../components/InviteCard';
 import Roster from '../components/Roster';
@@ -14,7 +16,7 @@ import { useTeam, useTeamRole } from '../teamsApi';
 
 const SIDE_WIDTH = 360;
 
-const DesktopColumns = ({ team, hasSettings }) => (
+const DesktopColumns = ({ team, canManage, hasSettings }) => (
   <Columns
     sideWidth={SIDE_WIDTH}
     side={
@@ -26,23 +28,31 @@ const DesktopColumns = ({ team, hasSettings }) => (
       </>
     }
   >
+    {canManage && <JoinRequests team={team} />}
     <Roster team={team} />
     <TeamGames team={team} />
   </Columns>
 );
 
-const PhoneTabs = ({ team, hasSettings }) => {
+const PhoneTabs = ({ team, canManage, hasSettings }) => {
   const { t } = useTranslation();
   const [requestedTab, setTab] = useParam('tab');
   const tabs = hasSettings ? ['roster', 'games', 'settings'] : ['roster', 'games'];
+  const needsPlayers = team.rosterSize < team.minRoster;
   const tab = tabs.includes(requestedTab) ? requestedTab : 'roster';
   return (
     <>
       <TeamRecord team={team} />
       <TrophyShelf teamId={team.id} />
       <Tabs options={tabs.map(value => ({ value, label: t(`teams.tabs.${value}`) }))} value={tab} onChange={setTab} />
-      {tab === 'roster' && <InviteCard team={team} />}
-      {tab === 'roster' && <Roster team={team} />}
+      {tab === 'roster' && (
+        <>
+          {canManage && <JoinRequests team={team} />}
+          {needsPlayers && <InviteCard team={team} />}
+          <Roster team={team} />
+          {!needsPlayers && <InviteCard team={team} />}
+        </>
+      )}
       {tab === 'games' && <TeamGames team={team} />}
       {tab === 'settings' && <TeamSettings team={team} />}
     </>
@@ -60,7 +70,8 @@ const TeamContent = ({ team }) => {
         <Banner icon="flag-variant" title={t('teams.withdrawnTitle')} body={t('teams.withdrawnBody')} />
       )}
       {isMember && isActive && <WaiverBanner />}
-      <Layout team={team} hasSettings={canManage || (isMember && isActive)} />
+      {!isMember && isActive && <JoinTeamPrompt team={team} />}
+      <Layout canManage={canManage} team={team} hasSettings={canManage || (isMember && isActive)} />
     </>
   );
 };

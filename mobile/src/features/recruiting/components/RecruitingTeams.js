@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, List, PagedList, Section } from '../../../components';
+import TeamRow from '../../teams/components/TeamRow';
+import { useNightsLabel } from '../../teams/useNightsLabel';
+import { useRecruitingTeams } from '../recruitingApi';
+import JoinRequestButton from './JoinRequestButton';
+
+const RecruitingTeams = ({ leagueId }) => {
+  const { t } = useTranslation();
+  const getNightsLabel = useNightsLabel();
+  const list = useRecruitingTeams(leagueId);
+  const getDetails = team =>
+    [team.divisionName, getNightsLabel(team.nights), t('teams.vacancies', { count: team.maxRoster - team.rosterSize })]
+      .filter(Boolean)
+      .join(' · ');
+  const empty = (
+    <EmptyState
+      icon="account-group"
+      title={t('recruiting.noTeams')}
+      body={t('recruiting.noTeamsBody')}
+      action={{ kind: 'secondary', label: t('teams.mine.join'), to: '/join' }}
+    />
+  );
+
+  return (
+    <Section title={t('recruiting.lookingForPlayers')}>
+      <PagedList list={list} empty={empty}>
+        {teams => (
+          <List>
+            {teams.map(team => (
+              <TeamRow
+                key={team.id}
+                team={team}
+                subtitle={team.hasRequested ? t('recruiting.awaitingCaptain') : getDetails(team)}
+                action={<JoinRequestButton team={team} hasRequested={team.hasRequested} />}
+              />
+            ))}
+          </List>
+        )}
+      </PagedList>
+    </Section>
+  );
+};
+
+export default RecruitingTeams;
