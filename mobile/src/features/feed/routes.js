@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Feed', path: 'feed', load: () => import('./screens/FeedScreen') }];

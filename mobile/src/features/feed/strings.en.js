@@ -1,1 +1,26 @@
-export default {};
+export default {
+  subtitle: 'What just happened on campus',
+  show: 'Show',
+  filters: { result: 'Results', upset: 'Upsets', streak: 'Streaks', title: 'Titles', unlock: 'Unlocks' },
+  badges: { result: 'Final', upset: 'Upset', streak: 'Streak', title: 'Champions', unlock: 'Unlocked' },
+  title: '{{winner}} won the {{league}} title',
+  titleDetail: '{{score}} over {{loser}} in the final',
+  streak: '{{winner}} made it {{winStreak}} wins in a row',
+  streakDetail: '{{score}} over {{loser}} · {{league}}',
+  wonByForfeit: 'The final was decided by forfeit',
+  unlocked: {
+    single: '{{first}} unlocked {{title}}',
+    pair: '{{first}} and {{second}} unlocked {{title}}',
+    several: '{{first}} and {{otherCount}} others unlocked {{title}}',
+    many: '{{first}} and many others unlocked {{title}}',
+  },
+  secret: 'A secret achievement',
+  cheer_one: 'Cheer, 1 cheer',
+  cheer_other: 'Cheer, {{count}} cheers',
+  addCheer: 'Cheer in the feed',
+  removeCheer: 'Take back a cheer',
+  latest: 'Latest on campus',
+  seeAll: 'See all',
+  empty: 'Nothing here yet',
+  emptyBody: 'Results, upsets, streaks, unlocks and titles show here as games finish.',
+};

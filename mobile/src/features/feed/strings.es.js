@@ -1,1 +1,26 @@
-export default {};
+export default {
+  subtitle: 'Lo que acaba de pasar en el campus',
+  show: 'Mostrar',
+  filters: { result: 'Resultados', upset: 'Sorpresas', streak: 'Rachas', title: 'Títulos', unlock: 'Logros' },
+  badges: { result: 'Final', upset: 'Sorpresa', streak: 'Racha', title: 'Campeones', unlock: 'Logro' },
+  title: '{{winner}} ganó el título de {{league}}',
+  titleDetail: '{{score}} ante {{loser}} en la final',
+  streak: '{{winner}} suma {{winStreak}} victorias seguidas',
+  streakDetail: '{{score}} ante {{loser}} · {{league}}',
+  wonByForfeit: 'La final se decidió por incomparecencia',
+  unlocked: {
+    single: '{{first}} desbloqueó {{title}}',
+    pair: '{{first}} y {{second}} desbloquearon {{title}}',
+    several: '{{first}} y {{otherCount}} más desbloquearon {{title}}',
+    many: '{{first}} y muchos más desbloquearon {{title}}',
+  },
+  secret: 'Un logro secreto',
+  cheer_one: 'Aplaudir, 1 aplauso',
+  cheer_other: 'Aplaudir, {{count}} aplausos',
+  addCheer: 'Aplaudir una novedad',
+  removeCheer: 'Retirar un aplauso',
+  latest: 'Lo último del campus',
+  seeAll: 'Ver todo',
+  empty: 'Aún no hay nada aquí',
+  emptyBody: 'Los resultados, sorpresas, rachas, logros y títulos aparecen aquí cuando terminan los partidos.',
+};

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Leaderboards', path: 'leaderboards', load: () => import('./screens/LeaderboardsScreen') }];

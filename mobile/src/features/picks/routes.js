@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Picks', path: 'picks', load: () => import('./screens/PicksScreen') }];

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  subtitle: 'Call the winners. Only bragging rights are at stake.',
+  tabs: { open: 'Make picks', mine: 'My picks', table: 'Season table' },
+  whoWins: 'Who wins?',
+  campusSplit: 'How the campus picked',
+  openHint: 'Pick any time before the start',
+  closedHint: 'Picks are closed',
+  pickTeam: 'Pick {{team}} to win',
+  pickCount_one: '1 pick',
+  pickCount_other: '{{count}} picks',
+  noPicksYet: 'Be first',
+  grades: { correct: 'You called it', incorrect: 'Missed', void: 'Not counted' },
+  correct: 'Correct',
+  accuracy: 'Accuracy',
+  record: '{{correct}} of {{total}} correct',
+  rules: 'Each correct pick is worth one point. Ties, forfeits and cancelled games do not count.',
+  noGames: 'No games to pick right now',
+  noGamesBody: 'Games show here as soon as they are scheduled.',
+  noPicks: 'You have not picked a winner yet',
+  emptyTable: 'Nobody is on the table yet',
+};

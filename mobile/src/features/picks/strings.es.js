@@ -1,1 +1,21 @@
-export default {};
+export default {
+  subtitle: 'Adivina quién gana. Solo te juegas el orgullo.',
+  tabs: { open: 'Pronosticar', mine: 'Los míos', table: 'Clasificación' },
+  whoWins: '¿Quién gana?',
+  campusSplit: 'Así pronosticó el campus',
+  openHint: 'Puedes elegir hasta que empiece',
+  closedHint: 'Pronósticos cerrados',
+  pickTeam: 'Pronosticar que gana {{team}}',
+  pickCount_one: '1 pronóstico',
+  pickCount_other: '{{count}} pronósticos',
+  noPicksYet: 'Sin pronósticos',
+  grades: { correct: 'Acertaste', incorrect: 'Fallaste', void: 'No cuenta' },
+  correct: 'Aciertos',
+  accuracy: 'Precisión',
+  record: 'Aciertos: {{correct}} de {{total}}',
+  rules: 'Cada acierto vale un punto. No cuentan los empates, las incomparecencias ni los partidos cancelados.',
+  noGames: 'Ahora no hay partidos que pronosticar',
+  noGamesBody: 'Los partidos aparecen aquí en cuanto se programan.',
+  noPicks: 'Aún no has hecho ningún pronóstico',
+  emptyTable: 'Aún no hay nadie en la clasificación',
+};

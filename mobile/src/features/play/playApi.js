@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 import { useState } from 'react';
-import { useRead } from '../../api';
+import { useMe, useRead } from '../../api';
 
 /** Reads the Play tab. It subscribes to the user's own teams, so a score elsewhere on campus causes no refetch. */
 export function usePlay() {
@@ -11,4 +11,9 @@ export function usePlay() {
   const newTeamIds = difference(read.data?.teamIds, teamIds);
   if (newTeamIds.length) setTeamIds([...teamIds, ...newTeamIds]);
   return read;
+}
+
+export function useWeeklyStreak() {
+  const me = useMe();
+  return useRead('/me/streak', { topics: [`player:${me.id}`] });
 }

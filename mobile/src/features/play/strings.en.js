@@ -33,8 +33,8 @@ export default {
     champions: 'Champions',
   },
   streak: {
-    length_one: '1-week streak',
-    length_other: '{{count}}-week streak',
+    weeks_one: '1-week streak',
+    weeks_other: '{{count}}-week streak',
     none: 'Start a streak',
     best: 'Best: {{count}}',
     start: 'A game, a class or a club event this week starts it.',

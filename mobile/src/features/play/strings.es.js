@@ -33,8 +33,8 @@ export default {
     champions: 'Campeones',
   },
   streak: {
-    length_one: 'Racha de 1 semana',
-    length_other: 'Racha de {{count}} semanas',
+    weeks_one: 'Racha de 1 semana',
+    weeks_other: 'Racha de {{count}} semanas',
     none: 'Empieza una racha',
     best: 'Récord: {{count}}',
     start: 'Empieza con un partido, una clase o un evento de club esta semana.',

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Scoreboard', path: 'scores', load: () => import('./screens/ScoreboardScreen') }];

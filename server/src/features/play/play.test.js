@@ -41,3 +41,13 @@ test('a past game with no score is not upcoming', async () => {
   const { home } = await campus.matchup({ game: { startsAt: campus.inDays(-1) } });
   assert.deepEqual((await home.captain.get('/me/play')).upcomingGames, []);
 });
+
+test('a cancelled class is listed only for those who booked it', async () => {
+  const campus = await server.campus();
+  const student = await campus.student();
+  const yoga = await campus.admin.post('/classes', { title: 'Yoga', startsAt: campus.inDays(1), capacity: 5 });
+  await student.post('/bookings', { classId: yoga.id });
+  await campus.admin.post(`/classes/${yoga.id}/cancel`, { reason: 'Studio closed' });
+  assert.deepEqual(getIds((await student.get('/me/play')).cancelledClasses), [yoga.id]);
+  assert.deepEqual((await campus.admin.get('/me/play')).cancelledClasses, []);
+});

@@ -4,28 +4,31 @@ import { CompiledQuery } from 'kysely';
 const UPCOMING_LIMIT = 5;
 const CALLED_OFF_LIMIT = 10;
 const UNVOTED_LIMIT = 2;
+const ISO_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 const buildCrestSql = column => `(
   select row_to_json(crest) from (select id, name, color, wins, losses, ties, rank from teams where id = ${column}) crest
 )`;
 
+// JSON would otherwise carry the session's UTC offset, unlike every other time in the API.
+const buildTimesSql = alias => `
+  to_char(${alias}.starts_at at time zone 'UTC', '${ISO_FORMAT}') as "startsAt",
+  to_char(${alias}.ends_at at time zone 'UTC', '${ISO_FORMAT}') as "endsAt"`;
+
 // Constant SQL, since every app start runs it and compiling it would cost more than executing it.
 // Parameters: $1 user id, $2 school id, $3 current time.
 const PLAY_SQL = `
   with my_teams as (
-    select array(
-      select m.team_id from memberships m
-      where m.user_id = $1 and m.school_id = $2 and m.status = 'active'
-        and (select status from leagues where id = m.league_id) not in ('draft', 'complete')
-        and (select withdrawn_at from teams where id = m.team_id) is null
-    ) as ids
+    select m.team_id, (select status from leagues where id = m.league_id) as league_status
+    from memberships m where m.user_id = $1 and m.school_id = $2 and m.status = 'active'
   ), my_games as (
-    select distinct on (g.starts_at, g.id) g.*
-    from my_teams, unnest(ids) team_id, lateral (
+    select g.*
+    from my_teams, lateral (
       select * from games where home_team_id = team_id and starts_at > $3::timestamptz - interval '3 days'
       union all
       select * from games where away_team_id = team_id and starts_at > $3::timestamptz - interval '3 days'
     ) g
+    where league_status <> 'draft'
   ), listed_games as (
     (
       select * from my_games
@@ -44,26 +47,37 @@ const PLAY_SQL = `
       order by starts_at limit ${UNVOTED_LIMIT}
     )
   )
-  select to_json(ids) as team_ids, (
+  select (
+    select coalesce(json_agg(team_id), '[]') from my_teams
+    where league_status not in ('draft', 'complete') and (select withdrawn_at from teams where id = team_id) is null
+  ) as team_ids, (
     select coalesce(json_agg(game order by "startsAt"), '[]') from (
       select g.id, g.league_id as "leagueId", g.division_id as "divisionId",
         (select name from leagues where id = g.league_id) as "leagueName",
         (select sport from leagues where id = g.league_id) as sport,
-        g.home_team_id as "homeTeamId", g.away_team_id as "awayTeamId", g.starts_at as "startsAt", g.ends_at as "endsAt",
+        g.home_team_id as "homeTeamId", g.away_team_id as "awayTeamId", ${buildTimesSql('g')},
         g.venue, g.status, g.status_reason as "statusReason", g.home_score as "homeScore", g.away_score as "awayScore",
         g.is_playoff as "isPlayoff", g.is_championship as "isChampionship", g.version,
         ${buildCrestSql('g.home_team_id')} as home, ${buildCrestSql('g.away_team_id')} as away
       from listed_games g
     ) game
-  ) as games
-  from my_teams`;
+  ) as games, (
+    select coalesce(json_agg(class), '[]') from (
+      select c.id, c.title, ${buildTimesSql('c')}, c.status_reason as "statusReason"
+      from fitness_classes c
+      where c.school_id = $2 and c.status = 'cancelled' and c.ends_at > $3
+        and (select true from bookings where class_id = c.id and user_id = $1 and state <> 'cancelled')
+      order by c.ends_at limit ${CALLED_OFF_LIMIT}
+    ) class
+  ) as cancelled_classes`;
 
 /** Loads the user's current teams and the games that the Play tab shows, in one query. */
 export async function loadPlay(ctx) {
   const { rows } = await ctx.db.executeQuery(CompiledQuery.raw(PLAY_SQL, [ctx.user.id, ctx.schoolId, ctx.now]));
-  const [{ teamIds, games }] = rows;
+  const [{ teamIds, games, cancelledClasses }] = rows;
   return {
     teamIds,
+    cancelledClasses,
     calledOffGames: games.filter(isCalledOff),
     upcomingGames: games.filter(game => game.status === 'scheduled' || game.status === 'in_progress'),
     unvotedGames: games.filter(game => game.status === 'final'),

@@ -1,3 +1,4 @@
+import { dayOf } from '@pinnie/rules/time';
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +19,18 @@ const CalledOffBanners = ({ play }) => {
   const now = useNow();
   const [isExpanded, setExpanded] = useState(false);
 
+  const games = play.calledOffGames.map(game => ({
+    ...game,
+    title: sports.get(game.sport).name,
+    path: `/games/${game.id}`,
+  }));
+  const classes = play.cancelledClasses.map(fitnessClass => ({
+    ...fitnessClass,
+    status: 'cancelled',
+    path: `/fitness?date=${dayOf(fitnessClass.startsAt, format.zone)}`,
+  }));
   const events = sortBy(
-    play.calledOffGames.map(game => ({ ...game, title: sports.get(game.sport).name, path: `/games/${game.id}` })),
+    [...games, ...classes],
     [event => new Date(event.endsAt) < now, event => new Date(event.startsAt)],
   );
   if (!events.length) return null;

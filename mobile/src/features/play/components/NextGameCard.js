@@ -6,6 +6,7 @@ import { space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import AttendancePrompt from '../../attendance/components/AttendancePrompt';
 import GameStatusBadge from '../../games/components/GameStatusBadge';
+import { getVenueName } from '../../games/gameText';
 
 const TeamColumn = ({ team }) => {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ const NextGameCard = ({ game }) => {
           <Row gap="xs" style={styles.venue}>
             <Icon name="map-marker" size={14} tone="muted" />
             <Text variant="caption" tone="muted" lines={1}>
-              {game.venue || t('rules.games.unannounced')}
+              {getVenueName(game)}
             </Text>
           </Row>
         </Row>

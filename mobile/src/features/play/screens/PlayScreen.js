@@ -5,6 +5,7 @@ import { Columns, Loaded, Screen, Skeleton } from '../../../components';
 import { useLayout } from '../../../theme/useLayout';
 import { useNow } from '../../../utils/useNow';
 import NearestAchievement from '../../awards/components/NearestAchievement';
+import LatestEvents from '../../feed/components/LatestEvents';
 import InboxBell from '../../notices/components/InboxBell';
 import SuspensionBanner from '../../players/components/SuspensionBanner';
 import MyInvitations from '../../recruiting/components/MyInvitations';
@@ -16,6 +17,7 @@ import CampusLinks from '../components/CampusLinks';
 import NextGame from '../components/NextGame';
 import UpcomingGames from '../components/UpcomingGames';
 import VoteBanners from '../components/VoteBanners';
+import WeeklyStreak from '../components/WeeklyStreak';
 import { usePlay } from '../playApi';
 
 const SIDE_WIDTH = 360;
@@ -33,6 +35,7 @@ const PlayScreen = () => {
     <>
       <MyTeams />
       <NearestAchievement />
+      <WeeklyStreak />
     </>
   );
 
@@ -55,7 +58,8 @@ const PlayScreen = () => {
         {play && <VoteBanners games={play.unvotedGames} />}
         <LiveNow excludedGameId={play?.upcomingGames[0]?.id} />
         {!isWide && <CampusLinks />}
-        {play && <UpcomingGames games={play.upcomingGames.slice(1)} />}
+        {play && <UpcomingGames play={play} />}
+        {isWide && <LatestEvents title={t('feed.latest')} />}
       </Columns>
     </Screen>
   );

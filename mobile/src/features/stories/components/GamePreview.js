@@ -1,0 +1,91 @@
+import { SIDES } from '@pinnie/rules/games';
+import { useTranslation } from 'react-i18next';
+import {
+  FormDiscs,
+  Grid,
+  List,
+  ListRow,
+  Loaded,
+  Pinnie,
+  PlayerRow,
+  Section,
+  Skeleton,
+  Text,
+} from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { formatStatLine } from '../../games/gameText';
+import { useSports } from '../../sports/sportsApi';
+import { useGamePreview } from '../storiesApi';
+
+const TeamPreview = ({ team, sport, preview: { form, topScorers } }) => {
+  const { t } = useTranslation();
+  const scoringStats = sport.stats.filter(stat => stat.scores > 0);
+  return (
+    <List>
+      <ListRow
+        start={<Pinnie name={team.name} color={team.color} />}
+        title={team.name}
+        subtitle={t(form.length ? 'stories.recentForm' : 'stories.noResults')}
+        end={<FormDiscs results={form} />}
+      />
+      {topScorers.map(player => (
+        <PlayerRow
+          key={player.userId}
+          player={player}
+          subtitle={t('stories.topScorer', { count: player.gameCount })}
+          end={<Text variant="strong">{formatStatLine({ stats: scoringStats }, player.values)}</Text>}
+        />
+      ))}
+    </List>
+  );
+};
+
+const PastMeetings = ({ meetings }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!meetings.length) return <Text tone="muted">{t('stories.firstMeeting')}</Text>;
+  return (
+    <>
+      <Text variant="strong" tone="muted" level={3}>
+        {t('stories.pastMeetings')}
+      </Text>
+      <List>
+        {meetings.map(meeting => (
+          <ListRow
+            key={meeting.id}
+            to={`/games/${meeting.id}`}
+            title={`${meeting.home.name} ${meeting.homeScore}–${meeting.awayScore} ${meeting.away.name}`}
+            subtitle={`${format.fullDate(meeting.startsAt)} · ${meeting.leagueName}`}
+          />
+        ))}
+      </List>
+    </>
+  );
+};
+
+const GamePreview = ({ game }) => {
+  const { t } = useTranslation();
+  const sport = useSports().get(game.sport);
+  const read = useGamePreview(game.id);
+  const isUnavailableOffline = !read.data && read.error?.status === 0;
+  if (isUnavailableOffline) return null;
+
+  return (
+    <Section title={t('stories.preview')}>
+      <Loaded read={read} skeleton={<Skeleton count={2} />}>
+        {preview => (
+          <>
+            <Grid>
+              {SIDES.map(side => (
+                <TeamPreview key={side} team={game[side]} sport={sport} preview={preview[side]} />
+              ))}
+            </Grid>
+            <PastMeetings meetings={preview.meetings} />
+          </>
+        )}
+      </Loaded>
+    </Section>
+  );
+};
+
+export default GamePreview;
