@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'Playoffs', path: 'admin/leagues/:id/playoffs', load: () => import('./screens/PlayoffsScreen') },
+];

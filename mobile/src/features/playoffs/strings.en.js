@@ -17,6 +17,7 @@ export default {
   tied: 'Tied',
   tieTitle: 'Only their names separate some teams',
   tieBody: '{{teams}}. Settle each tie, for example by a coin toss, and put them in that order.',
+  settleTies: 'Confirm the order of the tied teams first',
   tiesSettled: 'The tied teams are in the right order',
   unplayed_one: '1 regular-season game has no result',
   unplayed_other: '{{count}} regular-season games have no result',

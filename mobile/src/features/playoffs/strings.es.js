@@ -17,6 +17,7 @@ export default {
   tied: 'Empate',
   tieTitle: 'A algunos equipos solo los separa el nombre',
   tieBody: '{{teams}}. Resuelve cada empate, por ejemplo con una moneda, y ponlos en ese orden.',
+  settleTies: 'Confirma antes el orden de los equipos empatados',
   tiesSettled: 'Los equipos empatados están en el orden correcto',
   unplayed_one: '1 partido de la temporada regular no tiene resultado',
   unplayed_other: '{{count}} partidos de la temporada regular no tienen resultado',

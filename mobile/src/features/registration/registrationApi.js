@@ -25,3 +25,16 @@ export function useDeleteWaitlistEntry() {
     );
   };
 }
+
+/** Returns `remindTeams(label, teamId)`, which reminds every short team if `teamId` is undefined. */
+export function useRemindTeams(leagueId) {
+  const { t } = useTranslation();
+  const send = useSend();
+  const write = {
+    method: 'POST',
+    url: `/leagues/${leagueId}/roster-reminders`,
+    record: `league:${leagueId}`,
+    perishable: true,
+  };
+  return (label, teamId) => send({ ...write, data: { teamId }, label }, { done: t('registration.reminderSent') });
+}

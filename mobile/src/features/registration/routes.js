@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'Registration', path: 'admin/leagues/:id/registration', load: () => import('./screens/RegistrationScreen') },
+];

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'SportManager', path: 'admin/sports', load: () => import('./screens/SportManagerScreen') }];

@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'Waiver', path: 'waiver', load: () => import('./screens/WaiverScreen') },
+  { name: 'WaiverManager', path: 'admin/waiver', load: () => import('./screens/WaiverManagerScreen') },
+];

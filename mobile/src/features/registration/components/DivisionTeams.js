@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, List, ListRow, Loaded, Pinnie, Skeleton, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { describeNights } from '../../leagues/descriptions';
+import { describeRoster } from '../describeRoster';
 import { useDivisionTeams } from '../registrationApi';
 import RosterStateBadge from './RosterStateBadge';
 
@@ -11,12 +12,6 @@ const DivisionTeams = ({ league, division }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const capacity = t('leagues.capacity', { teamCount: division.teamCount, count: division.maxTeams });
-  const describeRoster = team =>
-    joinParts([
-      team.groupName,
-      t('registration.playerCount', { count: team.memberCount }),
-      team.rosterState === 'short' && t('registration.needsMore', { count: league.minRoster - team.memberCount }),
-    ]);
 
   return (
     <>
@@ -31,7 +26,7 @@ const DivisionTeams = ({ league, division }) => {
                   to={`/teams/${team.id}`}
                   start={<Pinnie name={team.name} color={team.color} size={32} />}
                   title={team.name}
-                  subtitle={describeRoster(team)}
+                  subtitle={joinParts([team.groupName, describeRoster(team, league, t)])}
                   highlight={team.id === league.myTeamId}
                   end={<RosterStateBadge state={team.rosterState} />}
                 />
