@@ -1,2 +1,2 @@
-export { hasStarted, listWeeklyStarts, shiftStart } from './schedule.js';
+export { getMinutes, hasStarted, listWeeklyStarts, shiftStart } from './schedule.js';
 export { MAX_WEEKS, bookingSchema, cancelClassSchema, classChangeSchema, newClassSchema } from './schemas.js';

@@ -1,5 +1,7 @@
 import range from 'lodash/range.js';
-import { DAY_MS, addDays, atLocal, clockOf, dayOf } from '../time/index.js';
+import { DAY_MS, MINUTE_MS, addDays, atLocal, clockOf, dayOf } from '../time/index.js';
+
+export const getMinutes = ({ startsAt, endsAt }) => (new Date(endsAt) - new Date(startsAt)) / MINUTE_MS;
 
 /** Booking, cancelling and waitlist promotion all stop at `startsAt`. */
 export const hasStarted = ({ startsAt }, now) => new Date(startsAt) <= now;

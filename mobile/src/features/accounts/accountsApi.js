@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useRequest, useRuntime } from '../../api';
+import { useMe, useRequest, useRuntime, useWaiting } from '../../api';
 import { confirm } from '../../components';
 import { userUpdated } from '../../store/sessionSlice';
 
@@ -11,6 +11,13 @@ export const updateProfile = data => ({
   record: 'me',
   label: t('accounts.profileWrite'),
 });
+
+/** Returns the signed-in user with the profile writes that are still in the outbox applied. */
+export function useProfile() {
+  const me = useMe();
+  const writes = useWaiting('me').filter(({ state }) => state !== 'refused');
+  return Object.assign({}, me, ...writes.map(({ data }) => data));
+}
 
 /** Gives a `request` for direct calls that reply with the user, and keeps the app's copy current. */
 export function useUserRequest() {

@@ -1,3 +1,5 @@
 import { useList } from '../../api';
 
-export const useSchools = q => useList('/schools', { params: { q }, keepPrevious: true, save: false });
+/** Lists the schools whose names contain `q`. With `sso`, only those that have single sign-on. */
+export const useSchools = (q, { sso } = {}) =>
+  useList('/schools', { params: { q, sso }, keepPrevious: true, save: false });

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Settings', path: 'settings', tab: 'me', load: () => import('./screens/SettingsScreen') }];

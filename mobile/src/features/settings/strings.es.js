@@ -1,1 +1,60 @@
-export default {};
+export default {
+  account: 'Cuenta',
+  name: 'Nombre',
+  changeName: 'Cambiar tu nombre',
+  nameHint: 'El personal lo compara con tu credencial en los partidos',
+  confirmed: 'Confirmado',
+  emailConfirmed: 'Tu correo está confirmado',
+  school: 'Universidad',
+  changePassword: 'Cambiar contraseña',
+  setPassword: 'Crear una contraseña',
+  currentPassword: 'Contraseña actual',
+  passwordNote: 'Tu sesión sigue abierta aquí y se cierra en los demás dispositivos.',
+  passwordSaved: 'Contraseña guardada',
+  preferences: 'Idioma y privacidad',
+  language: 'Idioma',
+  cardPrivate: 'Tarjeta de jugador privada',
+  cardPrivateHint:
+    'Tu nombre solo aparece en plantillas y estadísticas de partido, nunca en clasificaciones ni novedades.',
+  notifications: 'Notificaciones',
+  emailOptIn: 'Recibir correos',
+  emailOptInHint: 'Por correo te llegan las cancelaciones, los cambios y los recordatorios cuando Pinnie está cerrado.',
+  alertsNote:
+    'Las cancelaciones, los cambios de horario, los lugares liberados y los avisos del personal siempre están activos. Lo que desactives llega a tu bandeja sin avisarte.',
+  alerts: {
+    schedule: { label: 'Nuevos calendarios', hint: 'Se agregan partidos para tu equipo' },
+    reminder: { label: 'Recordatorios', hint: 'Uno antes de cada partido' },
+    shortTeam: { label: 'Faltan jugadores', hint: 'Un equipo que capitaneas podría quedar incompleto' },
+    concession: { label: 'Partidos cedidos', hint: 'Un equipo cede con antelación uno de tus partidos' },
+    nudge: { label: 'Toques del capitán', hint: 'Tu capitán pregunta si vas a ir' },
+    invite: { label: 'Invitaciones', hint: 'Invitaciones y solicitudes para unirse a un equipo' },
+    team: { label: 'Noticias del equipo', hint: 'Cambios de plantilla y de capitán' },
+    result: { label: 'Resultados', hint: 'Marcadores finales de los equipos que sigues' },
+    vote: { label: 'Jugador del partido', hint: 'Se abre la votación tras un partido que jugaste' },
+    award: { label: 'Trofeos y logros', hint: 'Consigues algo nuevo' },
+    club: { label: 'Clubes', hint: 'Solicitudes, respuestas y eventos nuevos' },
+  },
+  push: {
+    title: 'Las notificaciones están desactivadas',
+    body: {
+      prompt: 'Actívalas para enterarte al instante de las cancelaciones. Tu bandeja funciona igual.',
+      denied: 'Permítelas para Pinnie en los ajustes del teléfono o del navegador. Tu bandeja sigue funcionando.',
+    },
+    enable: 'Activar',
+    result: {
+      granted: 'Las notificaciones están activadas',
+      denied:
+        'Las notificaciones están bloqueadas. Permítelas para Pinnie en los ajustes del teléfono o del navegador.',
+    },
+  },
+  deleteAccount: 'Eliminar cuenta',
+  deletion: {
+    title: '¿Eliminar tu cuenta?',
+    profile: 'Se borran tu perfil, tus estadísticas, tus trofeos y tus logros.',
+    memberships: 'Sales de tus equipos y clubes, y se liberan tus reservas. Un capitán debe nombrar antes a otro.',
+    games: 'En los partidos pasados tus cifras quedan como «Exjugador», sin nada que lleve hasta ti.',
+    confirm: 'Entiendo que no se puede deshacer',
+    action: 'Eliminar mi cuenta',
+    done: 'Tu cuenta ha sido eliminada',
+  },
+};

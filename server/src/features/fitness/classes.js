@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { listWeeklyStarts, shiftStart } from '@pinnie/rules/fitness';
-import { MINUTE_MS, dayOf } from '@pinnie/rules/time';
+import { getMinutes, listWeeklyStarts, shiftStart } from '@pinnie/rules/fitness';
 import { anyOf, insertMany, updateMany } from '../../platform/database.js';
 import { againstRule } from '../../platform/errors.js';
 import { logChange } from '../changeLog/logChange.js';
@@ -11,8 +10,8 @@ import { loadClass, lockClass, selectClasses, selectClassesForUpdate } from './q
 import { promoteWaitlists } from './waitlist.js';
 
 function logClassChange(ctx, action, classes) {
-  const [{ title, startsAt }] = classes;
-  const link = `/admin/fitness?date=${dayOf(startsAt, ctx.school.timezone)}`;
+  const [{ id, title }] = classes;
+  const link = `/admin/fitness/${id}`;
   return logChange(ctx, `fitness.log.${action}`, { title, count: classes.length }, { link });
 }
 
@@ -66,7 +65,7 @@ export async function updateClass(ctx, classId, { includeLater, ...change }) {
 
   const updated = classes.map(row => {
     const startsAt = getNewStart(ctx, row, classes[0], change.startsAt);
-    const minutes = change.minutes ?? (row.endsAt - row.startsAt) / MINUTE_MS;
+    const minutes = change.minutes ?? getMinutes(row);
     return {
       id: row.id,
       title: change.title ?? row.title,

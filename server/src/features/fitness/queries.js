@@ -34,11 +34,10 @@ export const selectClassesForUpdate = ctx =>
 export const lockClass = (ctx, classId) => firstOr404(selectClassesForUpdate(ctx).where('c.id', '=', classId));
 export const loadClass = (ctx, classId) => firstOr404(selectClasses(ctx).where('c.id', '=', classId));
 
-/** Lists the classes on the local day `date`, or all upcoming classes when `date` is absent. */
-export function listClasses(ctx, { date, ...paging }) {
-  const { from, to } = date ? dayBounds(date, ctx.school.timezone) : { from: ctx.now, to: 'infinity' };
-  const classes = selectClasses(ctx).where('c.startsAt', '>=', from).where('c.startsAt', '<', to);
-  return page(classes, paging, { by: ['c.startsAt', 'c.id'] });
+/** Lists classes in start order, beginning with the local day `from` or, when that is absent, with `ctx.now`. */
+export function listClasses(ctx, { from, ...paging }) {
+  const start = from ? dayBounds(from, ctx.school.timezone).from : ctx.now;
+  return page(selectClasses(ctx).where('c.startsAt', '>=', start), paging, { by: ['c.startsAt', 'c.id'] });
 }
 
 const selectOwnBookings = ctx =>

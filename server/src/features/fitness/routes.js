@@ -12,7 +12,7 @@ export default [
     method: 'GET',
     url: '/classes',
     access: 'member',
-    query: record({ date: day(), ...pageFields }),
+    query: record({ from: day(), ...pageFields }),
     reply: pageOf(classReply),
     run: (ctx, { query }) => listClasses(ctx, query),
   },

@@ -5,6 +5,7 @@ import { BackButton, Button, Card, Glow, Pinnie, Row, Screen, Stack, Text } from
 import { languageChosen } from '../../../store/deviceSlice';
 import { colors, hairline, radius, space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
+import PendingInviteBanner from '../../teams/components/PendingInviteBanner';
 
 const OTHER_LANGUAGE = { en: { code: 'es', name: 'Español' }, es: { code: 'en', name: 'English' } };
 const TEAM_SHEET = [
@@ -64,6 +65,7 @@ const Entrance = ({ title, note, below, children }) => {
       <Stack gap="xl" style={[styles.page, isWide && styles.widePage]}>
         <Brand />
         <Stack grow={isWide}>
+          <PendingInviteBanner />
           <Card gap="lg" style={styles.card}>
             <Stack gap="xs">
               <Text variant="figure" level={1}>

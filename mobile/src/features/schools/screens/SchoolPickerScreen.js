@@ -1,22 +1,11 @@
-import { PINNIE_COLORS } from '@pinnie/rules/teams';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useRequest } from '../../../api';
-import {
-  Badge,
-  Button,
-  EmptyState,
-  Icon,
-  List,
-  ListRow,
-  PagedList,
-  Pinnie,
-  Screen,
-  SearchField,
-  confirm,
-} from '../../../components';
+import { Button, EmptyState, List, PagedList, Screen, SearchField, confirm } from '../../../components';
 import { useSignOut, useUserRequest } from '../../accounts/accountsApi';
 import ProveAddressSheet, { proofCodeRequest } from '../../accounts/components/ProveAddressSheet';
+import PendingInviteBanner from '../../teams/components/PendingInviteBanner';
+import SchoolRow from '../components/SchoolRow';
 import { useSchools } from '../schoolsApi';
 
 const SchoolPickerScreen = () => {
@@ -46,6 +35,7 @@ const SchoolPickerScreen = () => {
 
   return (
     <Screen narrow large={!me.school} title={t('schools.title')} subtitle={t('schools.subtitle')}>
+      <PendingInviteBanner />
       <SearchField label={t('schools.search')} onSearch={setSearch} />
       <PagedList
         list={schools}
@@ -54,25 +44,11 @@ const SchoolPickerScreen = () => {
         {items => (
           <List>
             {items.map(school => (
-              <ListRow
+              <SchoolRow
                 key={school.id}
-                start={
-                  <Pinnie
-                    name={school.name}
-                    color={PINNIE_COLORS[school.name.length % PINNIE_COLORS.length]}
-                    size={34}
-                  />
-                }
-                title={school.name}
-                subtitle={school.isOpen ? t('schools.open') : school.domains.map(domain => `@${domain}`).join(', ')}
-                end={
-                  school.id === me.schoolId ? (
-                    <Badge label={t('schools.current')} />
-                  ) : (
-                    <Icon name="chevron-right" tone="muted" />
-                  )
-                }
-                onPress={school.id === me.schoolId ? undefined : () => choose(school)}
+                school={school}
+                isCurrent={school.id === me.schoolId}
+                onPress={() => choose(school)}
               />
             ))}
           </List>

@@ -1,0 +1,3 @@
+export const PLATFORM = 'web';
+
+export const openProviderPage = url => window.location.assign(url);
