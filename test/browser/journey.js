@@ -1,6 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { PHONE } from '../support/chromium.js';
-import { accessibilityFaults, photograph, signIn, watchForErrors } from '../support/pageChecks.js';
+import {
+  accessibilityFaults,
+  autoDismissCelebrations,
+  photograph,
+  signIn,
+  watchForErrors,
+} from '../support/pageChecks.js';
 import { startTestServer } from '../support/testServer.js';
 import { WEB_ROOT } from '../support/webBuild.js';
 
@@ -25,11 +31,12 @@ export const test = base.extend({
   /** `open(person, path, viewport)` gives a page in a browser of its own, signed in unless `person` is null. */
   open: async ({ browser, server }, use) => {
     const [contexts, errors] = [[], []];
-    await use(async (person, path = '/', viewport = PHONE, options = {}) => {
+    await use(async (person, path = '/', viewport = PHONE, { showCelebration, ...options } = {}) => {
       const context = await browser.newContext({ baseURL: server.origin, viewport, ...options });
       contexts.push(context);
       context.on('page', page => watchForErrors(page, errors));
       const page = await context.newPage();
+      if (!showCelebration) await autoDismissCelebrations(page);
       await (person ? signIn(page, person, path) : page.goto(path));
       return page;
     });

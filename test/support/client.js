@@ -3,6 +3,7 @@ export function apiClient(origin, session = {}) {
   async function send(method, path, body, headers) {
     const reply = await fetch(`${origin}/api${path}`, {
       method,
+      redirect: 'manual',
       body: body === undefined ? undefined : JSON.stringify(body),
       headers: {
         ...(body !== undefined && { 'content-type': 'application/json' }),

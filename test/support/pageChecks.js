@@ -43,3 +43,9 @@ export async function signIn(page, { email, password }, path = '/') {
   await page.keyboard.press('Enter');
   await page.getByLabel('Password', { exact: true }).waitFor({ state: 'detached' });
 }
+
+/** Closes the achievement celebration whenever it covers the page. */
+export const autoDismissCelebrations = page =>
+  page.addLocatorHandler(page.getByRole('button', { name: /^(Keep playing|Seguir jugando)$/ }), button =>
+    button.click(),
+  );

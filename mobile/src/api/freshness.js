@@ -18,7 +18,8 @@ export function createRefresher(store) {
     store.dispatch(readsApi.util.invalidateTags(topicTags(topics)));
     await running();
     await running();
-    if (landing.length) store.dispatch(writesLanded(landing));
+    // If the refetch failed, the saved responses predate these writes, so screens must keep overlaying them.
+    if (landing.length && !store.getState().connection.isOffline) store.dispatch(writesLanded(landing));
   }
 
   const soon = throttle(refreshNow, GATHER_MS);

@@ -72,6 +72,7 @@ export function createSession({ http, credentials, tabs, onUser }) {
     async enter(url, data) {
       const response = await http.post(url, data);
       await tabs.withLock('session', () => store(response.data));
+      return response.data;
     },
 
     async leave() {

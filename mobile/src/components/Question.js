@@ -5,22 +5,26 @@ import { prompts } from './prompts';
 import SheetFrame from './SheetFrame';
 import Text from './Text';
 
-// iOS shows a modal over another only from inside it, so every open sheet has a place for a question, and the newest asks.
-const places = [];
+// iOS presents a modal over another only from inside it. The app root and every open sheet therefore mount a Question,
+// and the most recently mounted instance renders it.
+const instanceIds = [];
+
+export const useHasOpenSheet = () => useSyncExternalStore(prompts.subscribe, () => instanceIds.length > 1);
 
 const Question = () => {
   const { t } = useTranslation();
-  const place = useId();
+  const instanceId = useId();
   const { question } = useSyncExternalStore(prompts.subscribe, prompts.read);
   useEffect(() => {
-    places.push(place);
+    instanceIds.push(instanceId);
+    prompts.set({});
     return () => {
-      places.splice(places.indexOf(place), 1);
+      instanceIds.splice(instanceIds.indexOf(instanceId), 1);
       prompts.set({});
     };
-  }, [place]);
+  }, [instanceId]);
 
-  if (!question || places.at(-1) !== place) return null;
+  if (!question || instanceIds.at(-1) !== instanceId) return null;
   const answer = agrees => () => {
     prompts.set({ question: null });
     question.resolve(agrees);

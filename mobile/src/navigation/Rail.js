@@ -6,7 +6,7 @@ import { useConsoleCounts } from '../features/console/consoleApi';
 import { useUnreadCount } from '../features/notices/noticesApi';
 import { colors, radius, sizes, space, tint } from '../theme/theme';
 import { pathOf } from './go';
-import { CONSOLE_MENU, PLAYER_MENU } from './menus';
+import { CONSOLE_MENU, PLAYER_MENU, getParentMenuKey } from './menus';
 
 const RailItem = ({ item, label, isActive, count }) => {
   const tone = isActive ? 'accent' : 'muted';
@@ -41,7 +41,7 @@ const Rail = ({ map, state }) => {
     items: group.items.filter(isOffered),
   }));
   const onPath = menu.flatMap(group => group.items).find(item => `${path}/`.startsWith(`${item.path}/`));
-  const activeKey = onPath?.key ?? (path === '/admin' ? 'tonight' : tab);
+  const activeKey = onPath?.key ?? (isConsole ? getParentMenuKey(path) : tab);
 
   return (
     <View role="navigation" aria-label={t('common.menu.main')} style={styles.rail}>

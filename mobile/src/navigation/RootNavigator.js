@@ -5,6 +5,7 @@ import { useMe, useRuntime } from '../api';
 import AccountSync from '../features/accounts/components/AccountSync';
 import UnlockCelebration from '../features/awards/components/UnlockCelebration';
 import SaveAhead from '../features/outbox/components/SaveAhead';
+import ConsoleShortcuts from '../features/tonight/components/ConsoleShortcuts';
 import { returnToSet } from '../store/deviceSlice';
 import { navigationTheme } from '../theme/libraryThemes';
 import { navigationRef, setScreenMap } from './go';
@@ -58,6 +59,7 @@ const Navigation = ({ standing }) => {
           <AccountSync />
           <SaveAhead />
           <UnlockCelebration />
+          {standing === 'admin' && <ConsoleShortcuts />}
         </>
       ) : (
         <ScreenStack map={map} first={map.first} />

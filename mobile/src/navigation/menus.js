@@ -62,3 +62,8 @@ export const CONSOLE_MENU = [
 const MENU_PATHS = [...PLAYER_MENU, ...CONSOLE_MENU].flatMap(group => group.items.map(({ path }) => path));
 
 export const isInMenu = screen => MENU_PATHS.includes(`/${screen.path}`);
+
+const LEAGUE_SETUP_PATHS = ['/admin/waiver', '/admin/sports'];
+
+/** Returns the console menu item to highlight for a `path` that has no item of its own. */
+export const getParentMenuKey = path => (LEAGUE_SETUP_PATHS.includes(path) ? 'leagues' : 'tonight');

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { readsApi } from '../api/readsApi';
+import scoring from '../features/scoring/scoringSlice';
 import conflicts from './conflictsSlice';
 import connection from './connectionSlice';
 import device from './deviceSlice';
@@ -28,6 +29,7 @@ export function createStore(storage, extraArgument) {
       session: cache('session', session),
       saved: cache('saved', saved),
       conflicts: cache('conflicts', conflicts),
+      scoring: cache('scoring', scoring),
       connection: discarded(connection),
       // A mirror: the outbox itself is persisted by `api/outboxShelf.js`, under a lock that tabs share.
       outbox: discarded(outbox),

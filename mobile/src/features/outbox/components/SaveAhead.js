@@ -16,18 +16,22 @@ const SaveAhead = () => {
 
   useEffect(() => {
     let isMounted = true;
+    function saveReply(address, data) {
+      if (isMounted) store.dispatch(replySaved(address, data));
+    }
+
     async function save(url, params) {
       const address = addressOf(url, params);
       if (!isMounted) throw new Error('The account has changed');
       const data = await request({ url: address });
-      if (isMounted) store.dispatch(replySaved(address, data));
+      saveReply(address, data);
       return data;
     }
 
     // Whatever fails here is tried again on the next connection, and a screen that needs it says so itself.
     const saveAll = throttle(() => {
       const me = store.getState().session.user;
-      const context = { save, me, today: dayOf(Date.now(), me.school.timezone) };
+      const context = { save, saveReply, request, me, today: dayOf(Date.now(), me.school.timezone) };
       return Promise.allSettled([savePlay(context), saveScoring(context), save('/me/inbox'), save('/me/stats')]);
     }, AT_MOST_EVERY_MS);
 
