@@ -31,6 +31,10 @@ create table schedule_drafts (
   games jsonb not null default '[]',
   -- One entry for each edit that can be undone: the previous state of the games that it changed.
   history jsonb not null default '[]',
+  remedies jsonb not null default '[]',
   unique (user_id, school_id),
   foreign key (school_id, user_id) references enrollments (school_id, user_id) on delete cascade
 );
+
+-- The start that an imported file gave, by which a later import recognizes the game even after it has moved.
+alter table games add column imported_starts_at timestamptz;
