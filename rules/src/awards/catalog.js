@@ -94,7 +94,7 @@ const ROWS_BY_CATEGORY = {
 };
 
 /** In display order. A school's custom achievements have the category 'school'. */
-export const CATEGORIES = ['school', ...Object.keys(ROWS_BY_CATEGORY)];
+export const CATEGORIES = [...Object.keys(ROWS_BY_CATEGORY), 'school'];
 
 export const BUILT_IN_ACHIEVEMENTS = Object.entries(ROWS_BY_CATEGORY).flatMap(([category, rows]) =>
   rows.map(([code, tier, icon, measure, threshold, sport = null, stat = null]) => ({

@@ -14,10 +14,9 @@ function selectActivity({ db, user, schoolId, now }) {
     from game_players t join games g on g.id = t.game_id where ${belongsToUser} and t.result is not null
     union all
     select t.id, 'award', t.earned_at, json_build_object(
-      'kind', t.kind, 'code', t.code, 'leagueId', t.league_id,
-      'leagueName', (select name from leagues where id = t.league_id)
+      'kind', t.kind, 'code', t.code, 'leagueId', t.league_id, 'leagueName', l.name, 'sport', l.sport
     )
-    from awards t where ${belongsToUser}
+    from awards t left join leagues l on l.id = t.league_id where ${belongsToUser}
     union all
     select t.game_id, 'playerOfGame', t.awarded_at, json_build_object('gameId', t.game_id)
     from players_of_the_game t where ${belongsToUser}
