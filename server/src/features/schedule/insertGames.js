@@ -14,20 +14,23 @@ import { setLeagueStatus } from '../leagues/status.js';
  */
 export async function insertGames(ctx, divisions, games) {
   const divisionsById = keyBy(divisions, 'id');
-  const rows = games.map(({ divisionId, homeTeamId, awayTeamId, startsAt, venue, result }) => ({
-    id: randomUUID(),
-    schoolId: ctx.schoolId,
-    leagueId: divisionsById[divisionId].leagueId,
-    divisionId,
-    homeTeamId,
-    awayTeamId,
-    ...slotColumns(startsAt, divisionsById[divisionId].gameMinutes, venue),
-    status: 'scheduled',
-    homeScore: null,
-    awayScore: null,
-    forfeitedBy: null,
-    ...result,
-  }));
+  const rows = games.map(
+    ({ divisionId, homeTeamId, awayTeamId, startsAt, venue, result, importedStartsAt = null }) => ({
+      id: randomUUID(),
+      schoolId: ctx.schoolId,
+      leagueId: divisionsById[divisionId].leagueId,
+      divisionId,
+      homeTeamId,
+      awayTeamId,
+      ...slotColumns(startsAt, divisionsById[divisionId].gameMinutes, venue),
+      importedStartsAt,
+      status: 'scheduled',
+      homeScore: null,
+      awayScore: null,
+      forfeitedBy: null,
+      ...result,
+    }),
+  );
   await insertMany(ctx.db, 'games', rows);
 
   for (const { leagueId, divisionId } of uniqBy(rows, 'leagueId')) {
