@@ -18,6 +18,7 @@ export default {
   withdrawnTitle: 'This team has withdrawn',
   withdrawnBody: 'Its results stand, and its remaining games were forfeited.',
   tabs: { roster: 'Roster', games: 'Games', settings: 'Manage' },
+  columns: { player: 'Player', games: 'Games', scored: 'Scored', perGame: 'Per game', joined: 'Joined' },
   record: {
     record: 'W-L-T',
     rank: 'Place',

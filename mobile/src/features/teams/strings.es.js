@@ -18,6 +18,7 @@ export default {
   withdrawnTitle: 'Este equipo se retiró',
   withdrawnBody: 'Sus resultados se mantienen y perdió los partidos restantes por incomparecencia.',
   tabs: { roster: 'Plantilla', games: 'Partidos', settings: 'Gestionar' },
+  columns: { player: 'Jugador', games: 'Partidos', scored: 'Anotó', perGame: 'Promedio', joined: 'Alta' },
   record: {
     record: 'G-P-E',
     rank: 'Puesto',

@@ -67,7 +67,13 @@ export async function listFreeAgents(ctx, leagueId, { night, ...paging }) {
 export async function listRecruitingTeams(ctx, leagueId, paging) {
   await leagueRow(ctx, leagueId);
   const hasRequested = sql`exists (select from join_requests where team_id = t.id and user_id = ${ctx.user.id})`;
-  const teams = selectRecruitingTeams(ctx, leagueId).select(hasRequested.as('hasRequested'));
+  const isInvited = sql`exists (
+    select from memberships where team_id = t.id and user_id = ${ctx.user.id} and status = 'invited'
+  )`;
+  const teams = selectRecruitingTeams(ctx, leagueId).select([
+    hasRequested.as('hasRequested'),
+    isInvited.as('isInvited'),
+  ]);
   return page(teams, paging, { by: ['t.searchName'] });
 }
 

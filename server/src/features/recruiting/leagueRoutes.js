@@ -26,7 +26,7 @@ export default [
     url: '/leagues/:id/recruiting-teams',
     access: 'member',
     query: record(pageFields),
-    reply: pageOf({ ...teamSummaryReply, hasRequested: bool }),
+    reply: pageOf({ ...teamSummaryReply, hasRequested: bool, isInvited: bool }),
     run: (ctx, { params, query }) => listRecruitingTeams(ctx, params.id, query),
   },
   {

@@ -15,9 +15,7 @@ export const recruitingSummaryReply = {
 };
 
 export const formationReply = {
-  teams: [
-    { name: text, color: text, divisionId: text, divisionName: text, nights: [number], players: [freeAgentReply] },
-  ],
+  teams: [{ name: text, color: text, divisionId: text, nights: [number], players: [freeAgentReply] }],
   unassigned: [freeAgentReply],
-  hasVacancy: bool,
+  openDivisions: [{ id: text, name: text, nights: [number] }],
 };

@@ -47,13 +47,12 @@ export async function previewTeamFormation(ctx, leagueId, { teamSize }) {
   const names = await listUnusedNames(ctx, leagueId, teams.length);
   return {
     unassigned,
-    hasVacancy: divisions.some(division => division.vacancyCount > 0),
+    openDivisions: divisions.filter(division => division.vacancyCount > 0),
     teams: teams.map((team, index) => ({
       ...team,
       name: names[index],
       // Other teams take their default colors from the start of the list.
       color: PINNIE_COLORS.at(-1 - (index % PINNIE_COLORS.length)),
-      divisionName: divisions.find(division => division.id === team.divisionId).name,
     })),
   };
 }

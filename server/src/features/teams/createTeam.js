@@ -18,17 +18,16 @@ export async function unusedInviteCode(ctx) {
   return holder ? unusedInviteCode(ctx) : inviteCode;
 }
 
-async function groupFor(ctx, league, groupId) {
+async function resolveGroupId(ctx, league, groupId) {
   if (!league.isGroupLeague) return null;
   if (!groupId) throw badInput('teams.needsGroup', { field: 'groupId' });
-  return (
-    await firstOr404(
-      ctx.db
-        .selectFrom('groups')
-        .select('id')
-        .where(eb => eb.and({ schoolId: ctx.schoolId, id: groupId })),
-    )
-  ).id;
+  const group = await firstOr404(
+    ctx.db
+      .selectFrom('groups')
+      .select('id')
+      .where(eb => eb.and({ schoolId: ctx.schoolId, id: groupId, isArchived: false })),
+  );
+  return group.id;
 }
 
 /** Creates a team for `captainId`, by default the caller. `byStaff` lifts the registration window, as for a waitlist. */
@@ -42,13 +41,13 @@ export async function createTeam(
   const league = await leagueRow(ctx, division.leagueId);
   if (!byStaff && !isRegistrationOpen(league, ctx.now)) throw againstRule('teams.registrationClosed');
   if (await teamInLeague(ctx, league.id, captainId)) throw againstRule('teams.alreadyInLeague');
-  const rivals = await ctx.db
+  const divisionTeams = await ctx.db
     .selectFrom('teams')
     .select('id')
     .where('divisionId', '=', divisionId)
     .where('withdrawnAt', 'is', null)
     .execute();
-  if (rivals.length >= division.maxTeams) throw againstRule('teams.divisionFull');
+  if (divisionTeams.length >= division.maxTeams) throw againstRule('teams.divisionFull');
 
   const { id } = await ctx.db
     .insertInto('teams')
@@ -58,9 +57,9 @@ export async function createTeam(
       divisionId,
       name,
       searchName: fold(name),
-      color: color ?? PINNIE_COLORS[rivals.length % PINNIE_COLORS.length],
+      color: color ?? PINNIE_COLORS[divisionTeams.length % PINNIE_COLORS.length],
       captainId,
-      groupId: await groupFor(ctx, league, groupId),
+      groupId: await resolveGroupId(ctx, league, groupId),
       inviteCode: await unusedInviteCode(ctx),
       createdAt: ctx.now,
     })

@@ -7,12 +7,14 @@ import {
   Banner,
   Button,
   Card,
+  Columns,
   EmptyState,
   FormError,
   Grid,
   Pinnie,
   Row,
   Section,
+  SelectField,
   SubmitButton,
   Text,
   TextField,
@@ -30,10 +32,15 @@ const toFormValues = ({ name, color, divisionId, players }) => ({
   userIds: players.map(player => player.userId),
 });
 
-const ProposedTeam = ({ form, league, team, index }) => {
+const ProposedTeam = ({ form, league, divisions, team, index }) => {
   const { t } = useTranslation();
   const getNightsLabel = useNightsLabel();
   const name = useWatch({ control: form.control, name: `teams.${index}.name` });
+  const divisionOptions = divisions.map(division => ({
+    value: division.id,
+    label: division.name,
+    note: getNightsLabel(division.nights),
+  }));
   return (
     <Card>
       <Row gap="md">
@@ -43,9 +50,15 @@ const ProposedTeam = ({ form, league, team, index }) => {
           form={form}
           name={`teams.${index}.name`}
           label={t('teams.name')}
-          hint={`${team.divisionName} · ${getNightsLabel(team.nights)}`}
+          hint={t('recruiting.formation.sharedNights', { nights: getNightsLabel(team.nights) })}
         />
       </Row>
+      <SelectField
+        form={form}
+        name={`teams.${index}.divisionId`}
+        label={t('teams.division')}
+        options={divisionOptions}
+      />
       {league.isGroupLeague && <GroupField form={form} name={`teams.${index}.groupId`} />}
       {team.players.map((player, playerIndex) => (
         <Row key={player.userId}>
@@ -63,7 +76,7 @@ const ProposedTeam = ({ form, league, team, index }) => {
   );
 };
 
-const FormationPreview = ({ league, preview: { teams, unassigned, hasVacancy }, onClose }) => {
+const FormationPreview = ({ league, preview: { teams, unassigned, openDivisions }, onClose }) => {
   const { t } = useTranslation();
   const send = useSend();
   const label = t('recruiting.formation.create', { count: teams.length });
@@ -77,13 +90,19 @@ const FormationPreview = ({ league, preview: { teams, unassigned, hasVacancy }, 
   const regroupButton = { kind: 'secondary', label: t('recruiting.formation.regroup'), onPress: onClose };
 
   if (!teams.length) {
-    const body = t(`recruiting.formation.${hasVacancy ? 'tooFew' : 'noVacancy'}`, { min: league.minRoster });
+    const body = t(`recruiting.formation.${openDivisions.length ? 'tooFew' : 'noVacancy'}`, { min: league.minRoster });
     return (
       <EmptyState icon="account-group" title={t('recruiting.formation.none')} body={body} action={regroupButton} />
     );
   }
+  const unassignedSection = unassigned.length > 0 && (
+    <Section title={t('recruiting.formation.unassigned')}>
+      <Text tone="muted">{t('recruiting.formation.unassignedBody')}</Text>
+      <AgentRows agents={unassigned} />
+    </Section>
+  );
   return (
-    <>
+    <Columns side={unassignedSection}>
       <Banner
         tone="info"
         icon="eye-outline"
@@ -92,7 +111,14 @@ const FormationPreview = ({ league, preview: { teams, unassigned, hasVacancy }, 
       />
       <Grid>
         {teams.map((team, index) => (
-          <ProposedTeam key={team.name} form={form} league={league} team={team} index={index} />
+          <ProposedTeam
+            key={team.name}
+            form={form}
+            league={league}
+            divisions={openDivisions}
+            team={team}
+            index={index}
+          />
         ))}
       </Grid>
       <FormError form={form} />
@@ -100,13 +126,7 @@ const FormationPreview = ({ league, preview: { teams, unassigned, hasVacancy }, 
         <SubmitButton form={form} label={label} />
         <Button {...regroupButton} />
       </Row>
-      {unassigned.length > 0 && (
-        <Section title={t('recruiting.formation.unassigned')}>
-          <Text tone="muted">{t('recruiting.formation.unassignedBody')}</Text>
-          <AgentRows agents={unassigned} />
-        </Section>
-      )}
-    </>
+    </Columns>
   );
 };
 

@@ -2,20 +2,16 @@ import { EXPERIENCE_LEVELS, WEEKDAYS } from '@pinnie/rules/recruiting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api';
-import { EmptyState, List, PagedList, Pills, Pinnie, PlayerRow, Row, Table, Text, cardPath } from '../../../components';
+import { EmptyState, List, PagedList, Pills, PlayerRow, Table, cardPath } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useLayout } from '../../../theme/useLayout';
+import PlayerCell from '../../teams/components/PlayerCell';
 import { useNightsLabel } from '../../teams/useNightsLabel';
 import { useFreeAgents } from '../recruitingApi';
 import { useAvailabilityLabel } from '../useAvailabilityLabel';
 import InviteButton from './InviteButton';
 
-const renderName = agent => (
-  <Row gap="md">
-    <Pinnie number={agent.jerseyNumber} color={agent.jerseyColor} />
-    <Text variant="strong">{agent.displayName}</Text>
-  </Row>
-);
+const renderName = agent => <PlayerCell player={agent} />;
 
 const AgentTable = ({ agents, team }) => {
   const { t } = useTranslation();
@@ -23,7 +19,7 @@ const AgentTable = ({ agents, team }) => {
   const getNightsLabel = useNightsLabel();
   const renderAction = agent => <InviteButton team={team} player={agent} />;
   const columns = [
-    { key: 'name', title: t('recruiting.player'), flex: 2, render: renderName, sortBy: agent => agent.displayName },
+    { key: 'name', title: t('teams.columns.player'), flex: 2, render: renderName, sortBy: agent => agent.displayName },
     {
       key: 'experience',
       title: t('recruiting.experience'),

@@ -11,7 +11,7 @@ const InviteButton = ({ team, player }) => {
     <>
       <MemberWaitingBadge team={team} userId={player.userId} />
       <Button
-        kind="secondary"
+        kind="quiet"
         label={t('recruiting.invite')}
         accessibilityLabel={t('recruiting.inviteName', { name: player.displayName })}
         onPress={() => invitePlayer(player)}

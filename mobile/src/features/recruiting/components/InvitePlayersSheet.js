@@ -28,7 +28,7 @@ const PastTeams = ({ team, onInvited }) => {
           <TeamRow
             key={pastTeam.id}
             team={pastTeam}
-            subtitle={`${pastTeam.season} · ${t('recruiting.playerCount', { count: pastTeam.rosterSize })}`}
+            subtitle={`${pastTeam.leagueName}\n${pastTeam.season} · ${t('recruiting.playerCount', { count: pastTeam.rosterSize })}`}
             action={<Button kind="secondary" label={t('recruiting.inviteAll')} onPress={() => inviteAll(pastTeam)} />}
           />
         ))}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, PagedList, Section } from '../../../components';
+import { Badge, EmptyState, List, PagedList, Section } from '../../../components';
 import TeamRow from '../../teams/components/TeamRow';
 import { useNightsLabel } from '../../teams/useNightsLabel';
 import { useRecruitingTeams } from '../recruitingApi';
@@ -32,7 +32,13 @@ const RecruitingTeams = ({ leagueId }) => {
                 key={team.id}
                 team={team}
                 subtitle={team.hasRequested ? t('recruiting.awaitingCaptain') : getDetails(team)}
-                action={<JoinRequestButton team={team} hasRequested={team.hasRequested} />}
+                action={
+                  team.isInvited ? (
+                    <Badge label={t('recruiting.invited')} />
+                  ) : (
+                    <JoinRequestButton team={team} hasRequested={team.hasRequested} />
+                  )
+                }
               />
             ))}
           </List>

@@ -63,9 +63,9 @@ const TeamHero = ({ team }) => {
 
 const styles = StyleSheet.create({
   hero: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.lg, paddingTop: space.sm },
-  wideHero: { paddingHorizontal: space.section - space.xs },
+  wideHero: { paddingHorizontal: space.xxl + space.xs, paddingBottom: space.section },
   glow: { position: 'absolute', top: -70, left: -120, width: 380, height: 360, pointerEvents: 'none' },
-  toolbar: { marginHorizontal: -space.sm },
+  toolbar: { marginHorizontal: -space.sm, marginBottom: space.xs },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { INVITE_LENGTH, joinSchema } from '@pinnie/rules/teams';
-import { useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe, usePreview, useRequest } from '../../../api';
@@ -21,6 +22,10 @@ const JoinTeamScreen = ({ route }) => {
   });
 
   const inviteCode = useWatch({ control: form.control, name: 'inviteCode' }).trim();
+  const submitError = useFormState({ control: form.control }).errors.root;
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('root'), [clearErrors, inviteCode]);
+
   const lookup = usePreview('/teams/lookup', inviteCode.length === INVITE_LENGTH ? { inviteCode } : null);
   const { data: team, error: lookupError } = lookup.isFetching ? {} : lookup;
   const isMember = team?.members.some(member => member.userId === me.id);
@@ -36,7 +41,7 @@ const JoinTeamScreen = ({ route }) => {
         label={t('teams.invite.code')}
         inputStyle={styles.code}
       />
-      {lookupError && !form.formState.errors.root && <Banner role="alert" title={lookupError.message} />}
+      {lookupError && !submitError && <Banner role="alert" title={lookupError.message} />}
       <FormError form={form} />
       {isMember ? (
         <Button label={t('teams.openMyTeam')} to={`/teams/${team.id}`} />

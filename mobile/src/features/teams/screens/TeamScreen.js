@@ -38,7 +38,7 @@ const PhoneTabs = ({ team, canManage, hasSettings }) => {
   const { t } = useTranslation();
   const [requestedTab, setTab] = useParam('tab');
   const tabs = hasSettings ? ['roster', 'games', 'settings'] : ['roster', 'games'];
-  const needsPlayers = team.rosterSize < team.minRoster;
+  const showsInviteFirst = !team.hasGames || team.rosterSize < team.minRoster;
   const tab = tabs.includes(requestedTab) ? requestedTab : 'roster';
   return (
     <>
@@ -48,9 +48,9 @@ const PhoneTabs = ({ team, canManage, hasSettings }) => {
       {tab === 'roster' && (
         <>
           {canManage && <JoinRequests team={team} />}
-          {needsPlayers && <InviteCard team={team} />}
+          {showsInviteFirst && <InviteCard team={team} />}
           <Roster team={team} />
-          {!needsPlayers && <InviteCard team={team} />}
+          {!showsInviteFirst && <InviteCard team={team} />}
         </>
       )}
       {tab === 'games' && <TeamGames team={team} />}
