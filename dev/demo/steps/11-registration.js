@@ -63,9 +63,10 @@ async function addDraftLeague(ctx, { today, leagues }) {
   });
 }
 
-/** Adds division nights, a waitlist, and a draft league of a custom sport. */
+/** Adds division nights, a club league, a waitlist, and a draft league of a custom sport. */
 export default async function addRegistration(campus) {
   await campus.as(null, ctx => setDivisionNights(ctx, Object.values(campus.leagues)));
+  await campus.as(null, ctx => updateMany(ctx.db, 'leagues', [{ id: campus.leagues.ultimate.id, program: 'club' }]));
   await fillWaitlist(campus, campus.leagues.dodgeball);
   await campus.as(campus.director, ctx => addDraftLeague(ctx, campus));
 }

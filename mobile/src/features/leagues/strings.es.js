@@ -21,7 +21,7 @@ export default {
   phases: {
     draft: 'Borrador',
     upcoming: 'Abre pronto',
-    open: 'Inscripción abierta',
+    open: 'Abierta',
     preseason: 'Empieza pronto',
     active: 'En temporada',
     playoffs: 'Playoffs',
@@ -156,7 +156,7 @@ export default {
     name: 'Baloncesto mixto',
     season: 'Las ligas con el mismo nombre de temporada comparten copa de grupos.',
     isGroupLeague: 'Cada equipo juega por una fraternidad, sororidad, residencia u otro grupo.',
-    rosterDeadline: 'Opcional. Hasta entonces se puede entrar en equipos ya creados.',
+    rosterDeadline: 'Hasta entonces se puede entrar en equipos ya creados.',
     playersNeeded: 'Según deporte',
     blockedTimesLimit: 'Cuántos horarios puede marcar un capitán como no disponibles.',
     gates: 'Deja un límite vacío para no excluir a nadie. La deportividad es un promedio de 1 a 5.',

@@ -1,5 +1,6 @@
 export default {
   bracket: 'Bracket',
+  round: 'Round',
   champions: 'Champions',
   noOpponent: 'No opponent',
   notSeeded: 'The bracket is not set yet',

@@ -1,5 +1,6 @@
 export default {
   bracket: 'Cuadro',
+  round: 'Ronda',
   champions: 'Campeones',
   noOpponent: 'Sin rival',
   notSeeded: 'Aún no hay cuadro',

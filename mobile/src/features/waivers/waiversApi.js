@@ -10,12 +10,12 @@ export function useWaiverStatus() {
 
 export const useWaiver = id => useRead(`/waivers/${id}`);
 
-export const useWaiverVersions = () => useList('/waivers', { topics: ['waiver', 'staff:waiverAcceptances'] });
+export const useWaiverVersions = () => useList('/waivers', { topics: ['waiver', 'clearance'] });
 
 export const useAcceptances = (waiverId, q) =>
   useList(`/waivers/${waiverId}/acceptances`, {
     params: { q },
-    topics: ['staff:waiverAcceptances'],
+    topics: ['clearance'],
     keepPrevious: true,
     save: false,
   });

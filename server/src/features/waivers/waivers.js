@@ -37,7 +37,7 @@ export async function publishWaiver(ctx, { title, body }) {
   if (latest) await updateRequired(ctx, latest.id, false);
   const version = (latest?.version ?? 0) + 1;
   await logChange(ctx, 'waivers.log.published', { version }, LOG_OPTIONS);
-  ctx.changed('waiver');
+  ctx.changed('waiver', 'clearance');
   return ctx.db
     .insertInto('waivers')
     .values({ schoolId: ctx.schoolId, version, title, body, isRequired: true, publishedAt: ctx.now })
@@ -50,7 +50,7 @@ export async function setWaiverRequired(ctx, id, isRequired) {
   const { version } = await loadWaiver(ctx, id);
   if (version !== latest.version) throw againstRule('waivers.superseded');
   await logChange(ctx, isRequired ? 'waivers.log.required' : 'waivers.log.notRequired', { version }, LOG_OPTIONS);
-  ctx.changed('waiver');
+  ctx.changed('waiver', 'clearance');
   return updateRequired(ctx, id, isRequired);
 }
 
@@ -70,7 +70,7 @@ export async function acceptWaiver(ctx, id) {
     .where(eb => eb.and({ userId: ctx.user.id, status: 'active' }))
     .execute();
   ctx.changed(
-    'staff:waiverAcceptances',
+    'clearance',
     memberships.map(({ teamId }) => `team:${teamId}`),
   );
   ctx.changedFor([ctx.user.id], 'waiver');

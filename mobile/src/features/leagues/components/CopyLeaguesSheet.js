@@ -23,7 +23,7 @@ function describeNewDates(copy, t, format) {
     to: format.shortDate(copy.regCloses),
   });
   const dates = describePlayingDates(copy, t, format);
-  return dates ? `${registration} · ${t('leagues.copy.games', { dates })}` : registration;
+  return dates ? `${registration}\n${t('leagues.copy.games', { dates })}` : registration;
 }
 
 const LeagueSelection = ({ form, leagues }) => {

@@ -24,8 +24,8 @@ const LeagueActions = ({ league }) => {
   const closeSheet = () => setSheet(null);
 
   async function selectAction(action) {
-    setSheet(action === 'copy' ? 'copy' : null);
-    if (action !== 'copy') await runAction(action);
+    if (action === 'copy') setSheet('copy');
+    else await runAction(action).finally(closeSheet);
   }
 
   return (

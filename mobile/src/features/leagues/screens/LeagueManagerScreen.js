@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useWaiting } from '../../../api';
 import { Button, EmptyState, List, ListRow, PagedList, Screen, Skeleton, WaitingBadge } from '../../../components';
+import { useLayout } from '../../../theme/useLayout';
 import CopySeasonSheet from '../components/CopySeasonSheet';
 import LeagueFilters from '../components/LeagueFilters';
 import LeagueTable from '../components/LeagueTable';
@@ -21,17 +23,16 @@ const WaitingLeagues = () => {
 
 const LeagueManagerScreen = () => {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const [isCopying, setCopying] = useState(false);
   const { leagues, filters, isFiltered } = useLeagueSearch(['draft', 'open', 'active', 'playoffs']);
   const emptyKey = isFiltered ? 'leagues.noMatches' : 'leagues.noCurrentLeagues';
-  const actions = (
-    <>
-      <Button kind="secondary" icon="whistle" label={t('sports.title')} to="/admin/sports" />
-      <Button kind="secondary" icon="file-sign" label={t('waivers.title')} to="/admin/waiver" />
-      <Button kind="secondary" icon="content-copy" label={t('leagues.copy.season')} onPress={() => setCopying(true)} />
-      <Button icon="plus" label={t('leagues.newLeague')} to="/admin/leagues/new" />
-    </>
-  );
+  const actions = [
+    { kind: 'secondary', icon: 'whistle', label: t('sports.title'), to: '/admin/sports' },
+    { kind: 'secondary', icon: 'file-sign', label: t('waivers.title'), to: '/admin/waiver' },
+    { kind: 'secondary', icon: 'content-copy', label: t('leagues.copy.season'), onPress: () => setCopying(true) },
+    { icon: 'plus', label: t('leagues.newLeague'), to: '/admin/leagues/new' },
+  ].map(action => <Button key={action.icon} {...action} style={!isWide && styles.halfWidth} />);
 
   return (
     <Screen title={t('leagues.title')} actions={actions}>
@@ -50,5 +51,7 @@ const LeagueManagerScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ halfWidth: { flexGrow: 1, minWidth: '48%' } });
 
 export default LeagueManagerScreen;

@@ -1,14 +1,15 @@
 import { formatRoundName, resolveBracket } from '@pinnie/rules/playoffs';
-import groupBy from 'lodash/groupBy';
+import range from 'lodash/range';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Row, Strip, Text } from '../../../components';
+import { Pills, Row, Strip, Text } from '../../../components';
 import { colors, radius, space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import ChampionCard from './ChampionCard';
 import MatchCard from './MatchCard';
 
-const FIRST_ROUND_CELL_HEIGHT = 112;
+const FIRST_COLUMN_CELL_HEIGHT = 112;
 const CONNECTOR_WIDTH = 32;
 
 /** Joins the two matches on its left, whose centers lie at 25% and 75% of its height, to the match on its right. */
@@ -19,36 +20,61 @@ const Connector = () => (
   </Row>
 );
 
-/** Draws `bracket` (`{ seeds, games }`) with one column for each round. */
+const RoundColumn = ({ name, matches, columnIndex, myTeamId }) => {
+  const { isWide } = useLayout();
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const hasConnectors = columnIndex > 0;
+  const width = (isWide ? 280 : 240) * scale + (hasConnectors ? CONNECTOR_WIDTH : 0);
+  const height = FIRST_COLUMN_CELL_HEIGHT * scale * 2 ** columnIndex;
+  return (
+    <View style={{ width }}>
+      <Text variant="badge" tone="muted" style={[styles.roundName, hasConnectors && styles.afterConnector]}>
+        {name}
+      </Text>
+      {matches.map(match => (
+        <Row key={match.position} gap="none" style={{ height }}>
+          {hasConnectors && <Connector />}
+          <MatchCard match={match} myTeamId={myTeamId} />
+        </Row>
+      ))}
+    </View>
+  );
+};
+
+/**
+ * Draws `bracket` (`{ seeds, games }`) with one column for each round. A bracket with more rounds than fit starts at
+ * the round being played, and has pills to start at another.
+ */
 const Bracket = ({ bracket, myTeamId }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
-  const cardWidth = (isWide ? 280 : 240) * scale;
+  const [selectedRound, setSelectedRound] = useState(null);
   const matches = resolveBracket(bracket.seeds, bracket.games);
-  const rounds = Object.values(groupBy(matches, 'round'));
-  const champion = matches.at(-1).winner.team;
+  const final = matches.at(-1);
+  const rounds = range(1, final.round + 1).map(round => ({
+    value: round,
+    label: formatRoundName(round, final.round, t),
+  }));
+
+  const overflowCount = Math.max(0, rounds.length - (isWide ? 3 : 2));
+  const currentRound = (matches.find(match => !match.winner.isDecided) ?? final).round;
+  const firstRound = Math.min(selectedRound ?? Math.min(currentRound, overflowCount + 1), final.round);
 
   return (
     <>
-      {champion && <ChampionCard team={champion} />}
-      <Strip gap="none" role="group" aria-label={t('playoffs.bracket')} tabIndex={0}>
-        {rounds.map((roundMatches, roundIndex) => (
-          <View key={roundIndex} style={{ width: cardWidth + (roundIndex > 0 ? CONNECTOR_WIDTH : 0) }}>
-            <Text variant="badge" tone="muted" style={[styles.roundName, roundIndex > 0 && styles.afterConnector]}>
-              {formatRoundName(roundIndex + 1, rounds.length, t)}
-            </Text>
-            {roundMatches.map(match => (
-              <Row
-                key={match.position}
-                gap="none"
-                style={{ height: FIRST_ROUND_CELL_HEIGHT * scale * 2 ** roundIndex }}
-              >
-                {roundIndex > 0 && <Connector />}
-                <MatchCard match={match} myTeamId={myTeamId} />
-              </Row>
-            ))}
-          </View>
+      {final.winner.team && <ChampionCard team={final.winner.team} />}
+      {(overflowCount > 0 || firstRound > 1) && (
+        <Pills label={t('playoffs.round')} options={rounds} value={firstRound} onChange={setSelectedRound} />
+      )}
+      <Strip key={firstRound} gap="none" role="group" aria-label={t('playoffs.bracket')} tabIndex={0}>
+        {rounds.slice(firstRound - 1).map(({ value: round, label }, columnIndex) => (
+          <RoundColumn
+            key={round}
+            name={label}
+            matches={matches.filter(match => match.round === round)}
+            columnIndex={columnIndex}
+            myTeamId={myTeamId}
+          />
         ))}
       </Strip>
     </>

@@ -51,11 +51,13 @@ const BracketBuilder = ({ league, divisions, seedingData }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const send = useSend();
-  const [tiesSettled, setTiesSettled] = useState(false);
+  const [settledTeamIds, setSettledTeamIds] = useState([]);
   const divisionIds = divisions.map(division => division.id);
   const summaries = seedingData.divisions.filter(({ id }) => divisionIds.includes(id));
   const teams = seedingData.teams.filter(team => divisionIds.includes(team.divisionId));
   const seeding = useSeedOrder(league, teams, divisions.length);
+  const tiedTeamIds = seeding.tiedTeams.map(team => team.id);
+  const tiesSettled = tiedTeamIds.length > 0 && tiedTeamIds.every(teamId => settledTeamIds.includes(teamId));
   const unplayedGameCount = sumBy(summaries, 'unplayedGameCount');
 
   const form = useForm(placementSchema, createPlacementDefaults(divisions, summaries, format), async placement => {
@@ -84,10 +86,14 @@ const BracketBuilder = ({ league, divisions, seedingData }) => {
       {unplayedGameCount > 0 && (
         <Banner title={t('playoffs.unplayed', { count: unplayedGameCount })} body={t('playoffs.unplayedBody')} />
       )}
-      <Columns side={<PlacementFields form={form} />} sideWidth={400}>
+      <Columns side={<PlacementFields form={form} />} sideWidth={450}>
         <SeedList league={league} seeding={seeding} />
         {seeding.tiedTeams.length > 0 && (
-          <TieNotice teams={seeding.tiedTeams} isSettled={tiesSettled} onChange={setTiesSettled} />
+          <TieNotice
+            teams={seeding.tiedTeams}
+            isSettled={tiesSettled}
+            onChange={isSettled => setSettledTeamIds(isSettled ? tiedTeamIds : [])}
+          />
         )}
         <ExcludedTeams league={league} teams={seeding.excluded} />
       </Columns>

@@ -13,7 +13,8 @@ const SeedRow = ({ league, seeding, index }) => {
   const isSeeded = index < seeds.length;
   const byeCount = 2 ** countRounds(seeds.length) - seeds.length;
   const details = [
-    league.divisions.length > 1 && league.divisions.find(({ id }) => id === team.divisionId).name,
+    ordered.some(other => other.divisionId !== team.divisionId) &&
+      league.divisions.find(({ id }) => id === team.divisionId).name,
     format.record(team),
     index < byeCount && t('leagues.bye'),
     !isSeeded && t('playoffs.belowCut'),

@@ -1,6 +1,5 @@
 import { isRosterOpen } from '@pinnie/rules/leagues';
 import { ROSTER_STATES } from '@pinnie/rules/registration';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, List, ListRow, Pinnie, Row, Table, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
@@ -9,14 +8,12 @@ import { useNow } from '../../../utils/useNow';
 import TeamLabel from '../../standings/components/TeamLabel';
 import { describeRoster } from '../describeRoster';
 import { useRemindTeams } from '../registrationApi';
-import MoveTeamSheet from './MoveTeamSheet';
 import RosterStateBadge from './RosterStateBadge';
 
-const TeamActions = ({ league, team }) => {
+const TeamActions = ({ league, team, onMove }) => {
   const { t } = useTranslation();
   const now = useNow();
   const remindTeams = useRemindTeams(league.id);
-  const [isMoving, setMoving] = useState(false);
   const remindLabel = t('registration.remindTeam', { team: team.name });
   const canMove = league.divisions.length > 1 && league.status !== 'complete' && team.rosterState !== 'withdrawn';
   return (
@@ -35,10 +32,9 @@ const TeamActions = ({ league, team }) => {
           icon="swap-horizontal"
           tone="muted"
           label={t('registration.moveTeam', { team: team.name })}
-          onPress={() => setMoving(true)}
+          onPress={() => onMove(team)}
         />
       )}
-      {isMoving && <MoveTeamSheet league={league} team={team} onClose={() => setMoving(false)} />}
     </Row>
   );
 };
@@ -48,7 +44,7 @@ const describeReminder = (team, t, format) =>
   team.rosterRemindedAt &&
   t('registration.reminded', { ago: format.ago(team.rosterRemindedAt) });
 
-const createColumns = (league, t, format) =>
+const createColumns = (league, onMove, t, format) =>
   [
     {
       key: 'team',
@@ -64,10 +60,15 @@ const createColumns = (league, t, format) =>
       sortBy: team => ROSTER_STATES.indexOf(team.rosterState),
       render: team => <RosterStateBadge state={team.rosterState} />,
     },
-    { key: 'actions', flex: 1, align: 'right', render: team => <TeamActions league={league} team={team} /> },
+    {
+      key: 'actions',
+      flex: 1,
+      align: 'right',
+      render: team => <TeamActions league={league} team={team} onMove={onMove} />,
+    },
   ].map(column => ({ ...column, title: t(`registration.columns.${column.key}`) }));
 
-const RegisteredTeams = ({ league, division, teams }) => {
+const RegisteredTeams = ({ league, division, teams, onMove }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isWide } = useLayout();
@@ -75,7 +76,7 @@ const RegisteredTeams = ({ league, division, teams }) => {
     return (
       <Table
         label={division.name}
-        columns={createColumns(league, t, format)}
+        columns={createColumns(league, onMove, t, format)}
         rows={teams}
         linkOf={team => `/teams/${team.id}`}
       />
@@ -90,7 +91,7 @@ const RegisteredTeams = ({ league, division, teams }) => {
           title={team.name}
           badge={<RosterStateBadge state={team.rosterState} />}
           subtitle={[describeRoster(team, league, t), describeReminder(team, t, format)].filter(Boolean).join('\n')}
-          action={<TeamActions league={league} team={team} />}
+          action={<TeamActions league={league} team={team} onMove={onMove} />}
         />
       ))}
     </List>

@@ -1,6 +1,7 @@
 import { isRosterOpen } from '@pinnie/rules/leagues';
 import { ROSTER_STATES } from '@pinnie/rules/registration';
 import countBy from 'lodash/countBy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Grid, Loaded, Row, Section, StatTile, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
@@ -9,6 +10,7 @@ import { useNow } from '../../../utils/useNow';
 import LeagueConsole from '../../leagues/components/LeagueConsole';
 import { describeRegistration } from '../../leagues/descriptions';
 import { useLeague } from '../../leagues/leaguesApi';
+import MoveTeamSheet from '../components/MoveTeamSheet';
 import RegisteredTeams from '../components/RegisteredTeams';
 import Waitlist from '../components/Waitlist';
 import { useRegistration, useRemindTeams } from '../registrationApi';
@@ -57,19 +59,21 @@ const Summary = ({ league, registration }) => {
 
 const DivisionSection = ({ league, division, registration }) => {
   const { t } = useTranslation();
+  const [movingTeam, setMovingTeam] = useState(null);
   const teams = registration.teams.filter(team => team.divisionId === division.id);
   const entries = registration.waitlist.filter(entry => entry.divisionId === division.id);
   const capacity = t('leagues.capacity', { teamCount: division.teamCount, count: division.maxTeams });
   return (
     <Section title={division.name} aside={<Text tone="muted">{capacity}</Text>}>
       {teams.length ? (
-        <RegisteredTeams league={league} division={division} teams={teams} />
+        <RegisteredTeams league={league} division={division} teams={teams} onMove={setMovingTeam} />
       ) : (
         <Card>
           <Text tone="muted">{t('registration.noTeams')}</Text>
         </Card>
       )}
       {entries.length > 0 && <Waitlist entries={entries} />}
+      {movingTeam && <MoveTeamSheet league={league} team={movingTeam} onClose={() => setMovingTeam(null)} />}
     </Section>
   );
 };

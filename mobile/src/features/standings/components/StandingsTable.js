@@ -1,6 +1,6 @@
 import { findExclusion } from '@pinnie/rules/playoffs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormDiscs, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, fonts, tint } from '../../../theme/theme';
@@ -9,6 +9,7 @@ import TeamLabel from './TeamLabel';
 
 // Below this window width the rail and the side column leave no room for the scoring columns.
 const ALL_COLUMNS_MIN_WIDTH = 1360;
+const RECORD_CHARACTER_WIDTH = 8.5;
 
 function describeRow(row, rows, t) {
   if (row.isWithdrawn) return t('registration.states.withdrawn');
@@ -20,27 +21,29 @@ function describeRow(row, rows, t) {
 const StandingsTable = ({ league, division, rows }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const hasAllColumns = useLayout().width >= ALL_COLUMNS_MIN_WIDTH;
   const lastQualifier = league.playoffTeams && rows.filter(row => !findExclusion(row, league))[league.playoffTeams - 1];
+  const recordWidth = Math.max(...rows.map(row => format.record(row).length)) * RECORD_CHARACTER_WIDTH;
   const createColumn = (key, width, getText, textProps) => ({
     key,
-    width,
+    width: width * fontScale,
     title: t(`leagues.table.${key}`),
     align: 'center',
     render: row => <Text {...textProps}>{getText(row)}</Text>,
   });
 
   const columns = [
-    createColumn('rank', 18, row => row.rank, { tone: 'muted', variant: 'label' }),
+    createColumn('rank', rows.length < 100 ? 16 : 22, row => row.rank, { tone: 'muted', variant: 'label' }),
     {
       key: 'team',
       title: t('leagues.table.team'),
       render: row => <TeamLabel team={row} note={describeRow(row, rows, t)} />,
     },
-    createColumn('record', 58, format.record),
+    createColumn('record', recordWidth, format.record),
     hasAllColumns && createColumn('pointsFor', 48, row => row.pointsFor, { tone: 'muted' }),
     hasAllColumns && createColumn('pointsAgainst', 56, row => row.pointsAgainst, { tone: 'muted' }),
-    createColumn('differential', 36, row => format.signed(row.pointsFor - row.pointsAgainst), { tone: 'muted' }),
+    createColumn('differential', 34, row => format.signed(row.pointsFor - row.pointsAgainst), { tone: 'muted' }),
     hasAllColumns &&
       createColumn('sportsmanship', 104, row => format.number(row.sportsmanshipAvg, 2), { tone: 'muted' }),
     hasAllColumns && {
@@ -49,7 +52,7 @@ const StandingsTable = ({ league, division, rows }) => {
       width: 126,
       render: row => <FormDiscs results={row.form} />,
     },
-    createColumn('points', 30, row => row.points, { tone: 'accent', variant: 'lead', style: styles.points }),
+    createColumn('points', 28, row => row.points, { tone: 'accent', variant: 'lead', style: styles.points }),
   ];
 
   return (

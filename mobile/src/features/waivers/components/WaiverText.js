@@ -17,7 +17,7 @@ const WaiverText = ({ waiver, maxLines, children }) => {
         </Text>
       </Stack>
       <Text selectable lines={maxLines}>
-        {waiver.body}
+        {maxLines ? waiver.body.replace(/\s+/g, ' ') : waiver.body}
       </Text>
       {children}
     </Card>

@@ -21,7 +21,7 @@ import WaiverSheet from '../components/WaiverSheet';
 import WaiverText from '../components/WaiverText';
 import { useWaiverVersions } from '../waiversApi';
 
-const COLLAPSED_LINE_COUNT = 4;
+const COLLAPSED_LINE_COUNT = 2;
 
 const RequirementToggle = ({ waiver }) => {
   const { t } = useTranslation();
