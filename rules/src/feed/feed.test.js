@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { buildGameEvents } from './index.js';
+import { buildGameEvents, groupConsecutiveUnlocks } from './index.js';
 
 /** Each result is two letters, the winner then the loser, and is played one day after the previous one. */
 const createGames = results =>
@@ -52,4 +52,12 @@ test('events do not depend on the order of the input', () => {
     assert.deepEqual(buildGameEvents(games.toReversed()), buildGameEvents(games));
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('only consecutive unlocks share a group', () => {
+  const events = ['unlock', 'unlock', 'result', 'result', 'unlock'].map(kind => ({ kind }));
+  assert.deepEqual(
+    groupConsecutiveUnlocks(events).map(group => group.length),
+    [2, 1, 1, 1],
+  );
 });

@@ -52,3 +52,14 @@ export function buildGameEvents(games) {
   }
   return events;
 }
+
+/** Splits `events` into arrays, in order. Consecutive unlocks share one array, and any other event has its own. */
+export function groupConsecutiveUnlocks(events) {
+  const groups = [];
+  for (const event of events) {
+    const lastGroup = groups.at(-1);
+    if (event.kind === 'unlock' && lastGroup?.[0].kind === 'unlock') lastGroup.push(event);
+    else groups.push([event]);
+  }
+  return groups;
+}

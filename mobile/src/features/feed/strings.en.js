@@ -14,6 +14,8 @@ export default {
     several: '{{first}} and {{otherCount}} others unlocked {{title}}',
     many: '{{first}} and many others unlocked {{title}}',
   },
+  moreUnlocks_one: 'Show 1 more unlock',
+  moreUnlocks_other: 'Show {{count}} more unlocks',
   secret: 'A secret achievement',
   cheer_one: 'Cheer, 1 cheer',
   cheer_other: 'Cheer, {{count}} cheers',

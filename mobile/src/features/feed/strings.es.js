@@ -14,6 +14,8 @@ export default {
     several: '{{first}} y {{otherCount}} más desbloquearon {{title}}',
     many: '{{first}} y muchos más desbloquearon {{title}}',
   },
+  moreUnlocks_one: 'Ver 1 logro más',
+  moreUnlocks_other: 'Ver {{count}} logros más',
   secret: 'Un logro secreto',
   cheer_one: 'Aplaudir, 1 aplauso',
   cheer_other: 'Aplaudir, {{count}} aplausos',

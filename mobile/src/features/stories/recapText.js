@@ -18,7 +18,8 @@ export function getResultValues(game) {
 export const formatHeadline = (game, { isUpset }) =>
   t(`stories.headlines.${isUpset ? 'upset' : classifyMargin(game)}`, getResultValues(game));
 
-function formatHighlights(sport, values) {
+/** The best one or two stats in `values` as words, such as "2 goals and 1 assist". Undefined when there are none. */
+export function formatHighlights(sport, values) {
   const [first, second] = selectHighlights(sport, values).map(({ stat, value }) =>
     sport.isOwn
       ? t('stories.customStat', { value, name: stat.name })

@@ -1,9 +1,9 @@
 export default {
   preview: 'Preview',
-  recentForm: 'Recent form',
+  recentForm: 'Form and top scorers',
   noResults: 'No results yet this season',
-  topScorer_one: 'Top scorer · 1 game',
-  topScorer_other: 'Top scorer · {{count}} games',
+  topScorer_one: '{{stats}} in 1 game',
+  topScorer_other: '{{stats}} in {{count}} games',
   pastMeetings: 'Past meetings',
   firstMeeting: 'These teams meet for the first time.',
   recap: 'Recap',

@@ -1,9 +1,9 @@
 export default {
   preview: 'Previa',
-  recentForm: 'Últimos resultados',
+  recentForm: 'Racha y anotadores',
   noResults: 'Aún sin resultados esta temporada',
-  topScorer_one: 'Líder en anotación · 1 partido',
-  topScorer_other: 'Líder en anotación · {{count}} partidos',
+  topScorer_one: '{{stats}} en 1 partido',
+  topScorer_other: '{{stats}} en {{count}} partidos',
   pastMeetings: 'Enfrentamientos anteriores',
   firstMeeting: 'Estos equipos se enfrentan por primera vez.',
   recap: 'Crónica',

@@ -7,8 +7,9 @@ export default {
     ctx.changed('feed');
   },
 
-  async awardsChanged(ctx, { granted }) {
-    await recordUnlocks(ctx, granted);
+  async awardsChanged(ctx, { granted, quiet }) {
+    // A quiet award with no game is dated by its backfill, not by when it was earned.
+    await recordUnlocks(ctx, quiet ? granted.filter(award => award.gameId) : granted);
     ctx.changed('feed');
   },
 };

@@ -12,14 +12,14 @@ export async function recordUnlocks(ctx, awards) {
   await sql`
     with unlocks as (
       select code, (earned_at at time zone ${ctx.school.timezone})::date as unlock_date,
-        least(max(earned_at), ${ctx.now}) as occurred_at, array_agg(id) as award_ids
+        least(min(earned_at), ${ctx.now}) as occurred_at, array_agg(id) as award_ids
       from awards where id = any(${awardIds})
       group by code, unlock_date
     ), events as (
       insert into feed_events as stored (school_id, kind, achievement_code, unlock_date, occurred_at)
       select ${ctx.schoolId}, 'unlock', code, unlock_date, occurred_at from unlocks order by code, unlock_date
       on conflict (school_id, achievement_code, unlock_date)
-        do update set occurred_at = greatest(stored.occurred_at, excluded.occurred_at)
+        do update set occurred_at = least(stored.occurred_at, excluded.occurred_at)
       returning id, school_id, achievement_code as code, unlock_date
     )
     insert into feed_unlocks (school_id, event_id, award_id)

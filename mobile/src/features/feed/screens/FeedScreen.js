@@ -5,6 +5,7 @@ import { useParam } from '../../../navigation';
 import { useLayout } from '../../../theme/useLayout';
 import FeedEvent, { KIND_BADGES } from '../components/FeedEvent';
 import LatestEvents from '../components/LatestEvents';
+import MixedEventList from '../components/MixedEventList';
 import { useFeed } from '../feedApi';
 
 const SIDE_WIDTH = 380;
@@ -39,7 +40,13 @@ const FeedScreen = () => {
       <Columns side={sideColumn} sideWidth={SIDE_WIDTH}>
         <Stack>
           <PagedList list={list} empty={empty} skeleton={<Skeleton count={5} height={96} />}>
-            {events => events.map(event => <FeedEvent key={event.id} event={event} />)}
+            {events =>
+              kind ? (
+                events.map(event => <FeedEvent key={event.id} event={event} />)
+              ) : (
+                <MixedEventList events={events} />
+              )
+            }
           </PagedList>
         </Stack>
       </Columns>

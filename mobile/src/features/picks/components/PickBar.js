@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Pinnie, Row, Stack, Tap, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { colors, pinnieColors, radius, space, tint } from '../../../theme/theme';
+import { colors, pinnieColors, radius, space } from '../../../theme/theme';
 import { formatMatchup } from '../../games/gameText';
 
 // The narrower segment must still fit a team name.
@@ -17,7 +17,7 @@ const SplitLabel = ({ team, side, percent, isPicked }) => {
   return (
     <Stack gap="none" grow>
       <Row gap="xs" style={isAway && styles.reversed}>
-        <Text variant="heading" tone={tone}>
+        <Text variant="heading" color={isPicked ? colors.onAccent : pinnieColors[team.color]}>
           {format.percent(percent / 100)}
         </Text>
         {isPicked && <Icon name="check-circle" size={16} tone={tone} />}
@@ -40,10 +40,9 @@ const PickBar = ({ game, summary, onPick }) => {
       {SIDES.map(side => {
         const team = game[side];
         const isPicked = summary.myTeamId === team.id;
-        const teamColor = pinnieColors[team.color];
         const splitStyle = showsSplit && {
           flex: clamp(split[side], MIN_WIDTH_PERCENT, 100 - MIN_WIDTH_PERCENT),
-          backgroundColor: isPicked ? teamColor : tint(teamColor, 0.22),
+          backgroundColor: isPicked ? pinnieColors[team.color] : colors.raised,
         };
         const radioProps = onPick && { role: 'radio', 'aria-checked': isPicked, onPress: () => onPick(team) };
         return (

@@ -1,4 +1,3 @@
-import { otherSide } from '@pinnie/rules/games';
 import { useTranslation } from 'react-i18next';
 import { List, ListRow, Pinnie, Section, Stack, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
@@ -15,7 +14,7 @@ const UpcomingGames = ({ play }) => {
     <Section title={t('play.upcoming')} link={{ label: t('play.allMyGames'), to: '/scores?tab=mine' }}>
       <List>
         {games.map(game => {
-          const opponentSide = otherSide(play.teamIds.includes(game.homeTeamId) ? 'home' : 'away');
+          const opponentSide = play.teamIds.includes(game.homeTeamId) ? 'away' : 'home';
           return (
             <ListRow
               key={game.id}

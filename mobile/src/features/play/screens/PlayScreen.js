@@ -15,6 +15,7 @@ import WaiverBanner from '../../waivers/components/WaiverBanner';
 import CalledOffBanners from '../components/CalledOffBanners';
 import CampusLinks from '../components/CampusLinks';
 import NextGame from '../components/NextGame';
+import OpenLeagues from '../components/OpenLeagues';
 import UpcomingGames from '../components/UpcomingGames';
 import VoteBanners from '../components/VoteBanners';
 import WeeklyStreak from '../components/WeeklyStreak';
@@ -36,6 +37,7 @@ const PlayScreen = () => {
       <MyTeams />
       <NearestAchievement />
       <WeeklyStreak />
+      {isWide && <LatestEvents title={t('feed.latest')} kind="result" />}
     </>
   );
 
@@ -59,7 +61,7 @@ const PlayScreen = () => {
         <LiveNow excludedGameId={play?.upcomingGames[0]?.id} />
         {!isWide && <CampusLinks />}
         {play && <UpcomingGames play={play} />}
-        {isWide && <LatestEvents title={t('feed.latest')} />}
+        {play?.teamIds.length === 0 && <OpenLeagues />}
       </Columns>
     </Screen>
   );

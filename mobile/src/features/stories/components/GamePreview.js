@@ -13,8 +13,8 @@ import {
   Text,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { formatStatLine } from '../../games/gameText';
 import { useSports } from '../../sports/sportsApi';
+import { formatHighlights } from '../recapText';
 import { useGamePreview } from '../storiesApi';
 
 const TeamPreview = ({ team, sport, preview: { form, topScorers } }) => {
@@ -32,8 +32,10 @@ const TeamPreview = ({ team, sport, preview: { form, topScorers } }) => {
         <PlayerRow
           key={player.userId}
           player={player}
-          subtitle={t('stories.topScorer', { count: player.gameCount })}
-          end={<Text variant="strong">{formatStatLine({ stats: scoringStats }, player.values)}</Text>}
+          subtitle={t('stories.topScorer', {
+            count: player.gameCount,
+            stats: formatHighlights({ ...sport, stats: scoringStats }, player.values),
+          })}
         />
       ))}
     </List>

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api';
 import { Badge, Card, Glow, Icon, Pinnie, Row, Stack, Text, cardPath } from '../../../components';
-import { formatStatLine } from '../../games/gameText';
+import { formatHighlights } from '../recapText';
 
 const PollWinner = ({ player, sport, poll }) => {
   const { t } = useTranslation();
-  const details = [formatStatLine(sport, player.values), t('stories.poll.voteCount', { count: poll.winningVoteCount })];
+  const details = [
+    formatHighlights(sport, player.values),
+    t('stories.poll.voteCount', { count: poll.winningVoteCount }),
+  ];
   return (
     <Card highlight to={cardPath(player, useMe())}>
       <Row gap="lg">
