@@ -7,7 +7,7 @@ import { phrase } from '../validation/index.js';
 import { findBlockedTime, getOpenRanges, isVenueClosed } from '../venues/index.js';
 import { getLocalInterval, hasOverlap } from './localTime.js';
 
-const createProblem = (name, values) => phrase(`schedule.problems.${name}`, values);
+export const createProblem = (name, values) => phrase(`schedule.problems.${name}`, values);
 
 export const listTeamIds = game => [game.homeTeamId, game.awayTeamId].filter(Boolean);
 
@@ -83,8 +83,8 @@ function findVenueProblem(board, game) {
   return isOpen ? null : createProblem('outsideHours', { venue: venue.name });
 }
 
-function findClash(board, game) {
-  const others = listOverlappingGames(board, game).filter(other => other.id !== game.id);
+function findClash(board, game, ignoredGameId) {
+  const others = listOverlappingGames(board, game).filter(other => other.id !== game.id && other.id !== ignoredGameId);
   for (const other of others) {
     const team = board.teamsById[listTeamIds(game).find(id => listTeamIds(other).includes(id))];
     if (team) return createProblem(other.venue ? 'teamBusyAt' : 'teamBusy', { team: team.name, venue: other.venue });
@@ -94,10 +94,10 @@ function findClash(board, game) {
 }
 
 /** Returns a phrase that says why `draftGame` cannot be played at its `startsAt` and `venue`, or null if it can. */
-export function findPlacementProblem(board, draftGame, now) {
+export function findPlacementProblem(board, draftGame, now, ignoredGameId) {
   const game = locateDraftGame(board, draftGame);
   if (new Date(game.startsAt) < now) return createProblem('past');
-  return findClash(board, game) ?? findTeamProblem(board, game) ?? findVenueProblem(board, game);
+  return findClash(board, game, ignoredGameId) ?? findTeamProblem(board, game) ?? findVenueProblem(board, game);
 }
 
 /** Lists `{ game, problem }` for every placed draft game that cannot be published. A pair may meet `meetings` times. */
@@ -110,4 +110,18 @@ export function listDraftProblems(board, { meetings }, now) {
       ? createProblem('alreadyPublished')
       : findPlacementProblem(board, game, now);
   return placedGames.map(game => ({ game, problem: findProblem(game) })).filter(({ problem }) => problem);
+}
+
+/** Lists the teams of the board's divisions that are ineligible, or that have no game in the draft or published. */
+export function listLeftOutTeams(board) {
+  const scheduledIds = new Set([...board.draftGames, ...board.publishedGames].flatMap(listTeamIds));
+  const teams = board.teams.filter(team => board.divisionsById[team.divisionId]);
+  const eligibleCounts = countBy(
+    teams.filter(team => !team.exclusion),
+    'divisionId',
+  );
+  const getReason = team => team.exclusion ?? (eligibleCounts[team.divisionId] > 1 ? 'unscheduled' : 'noOpponent');
+  return teams
+    .filter(team => team.exclusion || !scheduledIds.has(team.id))
+    .map(team => ({ ...team, reason: getReason(team) }));
 }

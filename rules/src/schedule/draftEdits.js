@@ -1,5 +1,5 @@
-import { tidyVenue } from '../games/index.js';
-import { createBoard, findPlacementProblem } from './board.js';
+import { tidyVenue, venueKey } from '../games/index.js';
+import { createBoard, createProblem, findPlacementProblem } from './board.js';
 import { DRAFT_LIMITS } from './schemas.js';
 
 function applyChange(game, { startsAt = game.startsAt, venue = game.venue, isPinned = game.isPinned, swapsSides }) {
@@ -34,4 +34,31 @@ export function findEditProblem(context, draft, changes, now) {
   const movedIds = changes.filter(change => change.startsAt || change.venue !== undefined).map(change => change.gameId);
   const movedGames = movedIds.flatMap(id => board.games.filter(game => game.id === id));
   return movedGames.map(game => findPlacementProblem(board, game, now)).find(Boolean) ?? null;
+}
+
+/** Returns the changes that move `game` to `target`, `{ startsAt, venue, game }`. The target's game takes its place. */
+export function listDropChanges(game, target) {
+  const changes = [{ gameId: game.id, startsAt: target.startsAt, venue: target.venue, isPinned: true }];
+  if (target.game) changes.push({ gameId: target.game.id, startsAt: game.startsAt, venue: game.venue, isPinned: true });
+  return changes;
+}
+
+/** Returns a phrase that says why `game` cannot be dropped on `target`, or null. Both games must keep to their slots. */
+export function findDropProblem(board, slotsByDivision, game, target, now) {
+  if (target.game?.isPublished) return createProblem('published');
+
+  function findMoveProblem(movedGame, { startsAt, venue }, otherGame) {
+    const problem = findPlacementProblem(board, { ...movedGame, startsAt, venue }, now, otherGame?.id);
+    if (problem) return problem;
+    const key = venueKey(venue);
+    const isOwnSlot = slotsByDivision
+      .get(movedGame.divisionId)
+      .some(slot => slot.startsAt === startsAt && slot.venueKey === key);
+    return isOwnSlot
+      ? null
+      : createProblem('notInDivision', { division: board.divisionsById[movedGame.divisionId].name });
+  }
+
+  const isSwap = Boolean(target.game && game.startsAt);
+  return findMoveProblem(game, target, target.game) ?? (isSwap ? findMoveProblem(target.game, game, game) : null);
 }

@@ -1,7 +1,13 @@
-export { createBoard, findPlacementProblem, listDraftProblems } from './board.js';
-export { applyDraftEdit, findEditProblem } from './draftEdits.js';
+export {
+  createBoard,
+  findPlacementProblem,
+  findReservation,
+  listDraftProblems,
+  listLeftOutTeams,
+  listOverlappingGames,
+} from './board.js';
+export { applyDraftEdit, findDropProblem, findEditProblem, listDropChanges } from './draftEdits.js';
 export { measureFairness } from './fairness.js';
-export { getLocalInterval, hasOverlap } from './localTime.js';
 export { planDraft, planMakeUps } from './planDraft.js';
 export { MAX_EXTRA_WEEKS, findRemedies } from './remedies.js';
 export { DEFAULT_PLAYING_TIMES, DRAFT_LIMITS, draftEditSchema, draftSettingsSchema, publishSchema } from './schemas.js';

@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'ScheduleImport', path: 'admin/schedule/import', load: () => import('./screens/ScheduleImportScreen') },
+];

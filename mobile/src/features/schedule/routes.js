@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'ScheduleBuilder', path: 'admin/schedule', load: () => import('./screens/ScheduleBuilderScreen') },
+];

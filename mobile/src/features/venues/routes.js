@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Venues', path: 'admin/venues', load: () => import('./screens/VenuesScreen') }];

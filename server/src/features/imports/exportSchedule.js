@@ -1,5 +1,6 @@
-import { clockOf, dayOf } from '@pinnie/rules/time';
+import { dayOf } from '@pinnie/rules/time';
 import { csvFile } from '../../platform/csv.js';
+import { wordsFor } from '../../platform/language.js';
 import { selectGames } from '../games/queries.js';
 import { leagueRow } from '../leagues/queries.js';
 
@@ -37,7 +38,8 @@ function formatRow({ t, school }, game) {
   const scores = game.status === 'final' ? [game.homeScore, game.awayScore] : ['', ''];
   return [
     dayOf(game.startsAt, school.timezone),
-    clockOf(game.startsAt, school.timezone),
+    // With AM or PM, so that a morning league's times are not ambiguous on import.
+    wordsFor('en', school.timezone).time(game.startsAt),
     getTeamName('home'),
     getTeamName('away'),
     game.venue,
