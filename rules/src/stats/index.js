@@ -1,2 +1,9 @@
-export { FANTASY_METRIC, MIN_RANKED_GAMES, buildHistograms, getLineValue, summarizeSport } from './metrics.js';
+export {
+  FANTASY_METRIC,
+  MIN_RANKED_GAMES,
+  buildHistograms,
+  getLineValue,
+  listRankedMetricKeys,
+  summarizeSport,
+} from './metrics.js';
 export { averageOf, countResults, sumLines } from './totals.js';

@@ -10,6 +10,9 @@ export const MIN_RANKED_GAMES = 3;
 
 const listMetricKeys = sport => [...sport.stats.map(stat => stat.key), FANTASY_METRIC];
 
+/** The metrics in which a higher value is better. A stat with a negative fantasy weight, such as fouls, is not one. */
+export const listRankedMetricKeys = sport => listMetricKeys({ stats: sport.stats.filter(stat => stat.fantasy >= 0) });
+
 export const getLineValue = (line, key) => (key === FANTASY_METRIC ? line.fantasy : (line.countedValues[key] ?? 0));
 const getTotal = (summary, key) => (key === FANTASY_METRIC ? summary.fantasy : (summary.totals[key] ?? 0));
 
@@ -20,7 +23,7 @@ const getAverage = (summary, key) => (summary.games ? round(getTotal(summary, ke
 export function buildHistograms(sport, summaries) {
   const rankedSummaries = summaries.filter(summary => summary.games >= MIN_RANKED_GAMES);
   return Object.fromEntries(
-    listMetricKeys(sport).map(key => [key, countBy(rankedSummaries, summary => getAverage(summary, key))]),
+    listRankedMetricKeys(sport).map(key => [key, countBy(rankedSummaries, summary => getAverage(summary, key))]),
   );
 }
 

@@ -9,12 +9,14 @@ import { useActivity } from '../cardsApi';
 import { formatOpponent } from '../cardText';
 import GameResult from './GameResult';
 
+const HEADLINE_STAT_COUNT = 2;
+
 // For each event type, the props of its `ListRow`, and an optional `note` that follows the date.
 const ROW_BUILDERS = {
   game: ({ details }, { sport }) => ({
     start: <IconDisc icon={sport.icon} color={pinnieColors[sport.color]} />,
     title: formatOpponent(details.opponentName),
-    note: formatStatLine(sport, details.countedValues),
+    note: formatStatLine({ stats: sport.stats.slice(0, HEADLINE_STAT_COUNT) }, details.countedValues),
     end: <GameResult line={details} />,
     to: `/games/${details.gameId}`,
   }),

@@ -1,3 +1,4 @@
+import { listRankedMetricKeys } from '@pinnie/rules/stats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Columns, Grid, Loaded, Pinnie, Skeleton, StatTile, Text } from '../../../components';
@@ -19,15 +20,11 @@ const listFieldRows = (fields, summaries, t) =>
 const SportComparison = ({ sportKey, summaries }) => {
   const { t } = useTranslation();
   const sport = useSports().get(sportKey);
-  // A higher value is highlighted as the lead, so stats with a negative weight, such as fouls, are left out.
-  const penaltyKeys = sport.stats.filter(stat => stat.fantasy < 0).map(stat => stat.key);
-  const metricRows = summaries[0].metrics
-    .filter(({ key }) => !penaltyKeys.includes(key))
-    .map(({ key }) => ({
-      label: t('cards.perGame', { stat: getMetricName(sport, key) }),
-      values: summaries.map(summary => summary.metrics.find(metric => metric.key === key).average),
-      decimals: 1,
-    }));
+  const metricRows = listRankedMetricKeys(sport).map(key => ({
+    label: t('cards.perGame', { stat: getMetricName(sport, key) }),
+    values: summaries.map(summary => summary.metrics.find(metric => metric.key === key)?.average),
+    decimals: 1,
+  }));
   return (
     <ComparisonCard title={sport.name} rows={[...listFieldRows(['games', 'wins'], summaries, t), ...metricRows]} />
   );

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, PagedList, Pinnie, Row, Section, Stack, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { useLayout } from '../../../theme/useLayout';
 import { formatStatLine } from '../../games/gameText';
 import { useGameLog } from '../cardsApi';
 import { formatOpponent } from '../cardText';
+import { useHasWideColumn } from '../useHasWideColumn';
 import GameResult from './GameResult';
 
 const OpponentCell = ({ game, sport }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const isWide = useHasWideColumn();
   const statLine = !isWide && formatStatLine(sport, game.countedValues);
   return (
     <>

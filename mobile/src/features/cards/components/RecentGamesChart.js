@@ -2,8 +2,8 @@ import { getLineValue } from '@pinnie/rules/stats';
 import { initialsOf } from '@pinnie/rules/text';
 import { useTranslation } from 'react-i18next';
 import { BarChart, Card, FormDiscs, Row, Stack, Text } from '../../../components';
-import { useLayout } from '../../../theme/useLayout';
 import { getMetricName } from '../cardText';
+import { useHasWideColumn } from '../useHasWideColumn';
 
 const PHONE_GAME_COUNT = 7;
 const FORM_GAME_COUNT = 5;
@@ -11,7 +11,7 @@ const FORM_GAME_COUNT = 5;
 /** One bar for each of `games`, oldest first, labeled with the opponent's initials. */
 const RecentGamesChart = ({ sport, games, metricKey, children }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const isWide = useHasWideColumn();
   const bars = (isWide ? games : games.slice(-PHONE_GAME_COUNT)).map(game => ({
     key: game.gameId,
     label: game.opponentName ? initialsOf(game.opponentName) : '–',
