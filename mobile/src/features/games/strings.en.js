@@ -109,9 +109,9 @@ export default {
     awards: 'What changes in the awards',
     unchanged: 'Nothing',
     standing: '{{record}}, {{points}} pts, diff {{differential}}',
-    change: 'Now {{after}}\nWas {{before}}',
+    change: 'Before: {{before}}\nAfter: {{after}}',
     rank: '{{before}} to {{after}}',
-    previously: 'Was {{before}}',
+    previously: 'Before: {{before}}',
     noGame: 'No game',
     awardKinds: {
       trophy: 'Trophy: {{title}}',

@@ -14,7 +14,7 @@ export default {
   noGames: 'No games to score on {{date}}',
   noGamesBody: 'Pick another day, or check for missing scores.',
   scorekeeperScope: 'You see the games of your assigned leagues, except the ones you play in.',
-  openGame: 'Open game',
+  openGame: 'Open game page',
   printOne: 'Print scoresheet',
   printAll: 'Print scoresheets',
   grid: {

@@ -62,7 +62,7 @@ export function useScoreEditor(storedScoresheet) {
   return {
     scoresheet,
     hasCorrection,
-    canUndo: Boolean(lastKeyPress) && (!isFinal || hasCorrection),
+    canUndo: Boolean(lastKeyPress) && (scoresheet.status === 'in_progress' || hasCorrection),
     saveScoresheet,
     saveScore,
 

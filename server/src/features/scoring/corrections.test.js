@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@pinnie/rules/time';
+import { createPlayoffs } from '../../../../test/support/leagues.js';
 import { serverForTests } from '../../../../test/support/serverForTests.js';
 
 const server = await serverForTests();
@@ -34,6 +35,15 @@ test('a correction preview lists who gains and loses the trophy', async () => {
     [true, fixture.away.captain.displayName],
     [false, fixture.home.captain.displayName],
   ]);
+});
+
+test('a correction preview shows a semifinal swapping the finalist', async () => {
+  const campus = await server.campus();
+  const [semifinal] = (await createPlayoffs(campus, 4)).games;
+  await campus.final(semifinal, 21, 18);
+  const { bracket } = await previewReversal({ admin: campus.admin, game: semifinal });
+  const finalists = bracket.map(({ before, after }) => [before.home.name, after.home.name]);
+  assert.deepEqual(finalists, [['Seed 1', 'Seed 4']]);
 });
 
 test('a correction preview leaves the game unchanged', async () => {

@@ -70,7 +70,7 @@ const BoxScore = ({ game }) => {
     team: game[side],
     lines: game.boxScore.filter(line => line.teamId === game[side]?.id),
   })).filter(({ lines }) => lines.length > 0);
-  const isUpcomingOrLive = game.status === 'scheduled' || game.status === 'in_progress';
+  const expectsStats = game.status === 'in_progress' || game.status === 'postponed';
 
   return (
     <Section title={t('games.boxScore')}>
@@ -79,7 +79,7 @@ const BoxScore = ({ game }) => {
       ))}
       {teams.length === 0 && (
         <Card>
-          <Text tone="muted">{t(isUpcomingOrLive ? 'games.boxScorePending' : 'games.noBoxScore')}</Text>
+          <Text tone="muted">{t(expectsStats ? 'games.boxScorePending' : 'games.noBoxScore')}</Text>
         </Card>
       )}
     </Section>

@@ -9,7 +9,12 @@ const AWARD_ICONS = { trophy: 'trophy', achievement: 'medal', honor: 'star-circl
 const StandingChange = ({ change: { before, after } }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const formatStanding = standing => t('games.preview.standing', { ...standing, record: format.record(standing) });
+  const formatStanding = standing =>
+    t('games.preview.standing', {
+      record: format.record(standing),
+      points: standing.points,
+      differential: format.signed(standing.differential),
+    });
   const hasRisen = after.rank < before.rank;
   return (
     <ListRow

@@ -21,6 +21,7 @@ const GameDetail = ({ storedGame }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const game = useOptimisticGame(storedGame);
+  const isScheduled = game.status === 'scheduled';
   const staffActions = game.canScore && <StaffActions game={game} />;
   const side = (
     <>
@@ -43,9 +44,10 @@ const GameDetail = ({ storedGame }) => {
       <Columns side={side}>
         {!isWide && staffActions}
         <WhoIsComing game={game} />
-        <PickCard game={game} />
+        {isScheduled && <PickCard game={game} />}
         <GameStory game={game} />
-        <BoxScore game={game} />
+        {!isScheduled && <BoxScore game={game} />}
+        {!isScheduled && <PickCard game={game} />}
       </Columns>
     </Screen>
   );

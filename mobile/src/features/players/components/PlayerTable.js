@@ -16,13 +16,15 @@ const PlayerTable = ({ players, sort, onSort }) => {
   const renderName = player => (
     <>
       <Pinnie number={player.jerseyNumber} color={player.jerseyColor} />
-      <Stack gap="none" grow>
-        <Text variant="strong" lines={1}>
-          {player.displayName}
-        </Text>
-        <Text variant="caption" tone="muted" lines={1}>
-          {player.email}
-        </Text>
+      <Stack gap="xs" grow>
+        <Stack gap="none">
+          <Text variant="strong" lines={1}>
+            {player.displayName}
+          </Text>
+          <Text variant="caption" tone="muted" lines={1}>
+            {player.email}
+          </Text>
+        </Stack>
         {!isWide && <PlayerStatusBadges player={player} />}
       </Stack>
     </>

@@ -11,12 +11,13 @@ import { STAT_DIGITS } from '../components/PlayerTable';
 import PlayerTeams from '../components/PlayerTeams';
 import { usePlayerRecord } from '../playersApi';
 
+const FOUR_TILE_MIN_WIDTH = 1200;
 const TAB_PANELS = { teams: PlayerTeams, games: PlayerGames, conduct: ConductHistory };
 
 const PlayerRecord = ({ player }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { isWide, width } = useLayout();
   const [tabParam, setTab] = useParam('tab');
   const tabs = Object.keys(TAB_PANELS);
   const tab = tabs.includes(tabParam) ? tabParam : 'teams';
@@ -29,7 +30,7 @@ const PlayerRecord = ({ player }) => {
   );
   return (
     <Columns side={side} sideFirst={!isWide} sideWidth={360}>
-      <Grid min={120}>
+      <Grid columns={width >= FOUR_TILE_MIN_WIDTH ? 4 : 2}>
         {Object.entries(STAT_DIGITS).map(([key, digits]) => (
           <StatTile key={key} accent label={t(`players.sorts.${key}`)} value={format.number(player[key], digits)} />
         ))}

@@ -1,11 +1,12 @@
 import { SIDES, isCalledOff } from '@pinnie/rules/games';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Columns, IconButton, Row, Screen, Stack, Tabs, WaitingBadge } from '../../../components';
+import { Banner, Button, Card, Columns, IconButton, Row, Screen, Stack, Tabs, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
 import { useLayout } from '../../../theme/useLayout';
 import ForfeitSheet from '../../games/components/ForfeitSheet';
+import GameFacts from '../../games/components/GameFacts';
 import GameStatusBadge from '../../games/components/GameStatusBadge';
 import ResultSheet from '../../games/components/ResultSheet';
 import { getVenueName } from '../../games/gameText';
@@ -51,6 +52,12 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
       onFinish={() => setOpenSheet('result')}
     />
   );
+  const sideColumn = (
+    <>
+      {controls && <Card gap="sm">{controls}</Card>}
+      <GameFacts game={scoresheet} />
+    </>
+  );
   const headerIcons = (
     <>
       <Stack gap="xs" align="flex-end">
@@ -80,7 +87,7 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
           to={`/games/${scoresheet.id}`}
         />
       )}
-      <Columns side={isWide && controls && <Card gap="sm">{controls}</Card>}>
+      <Columns side={isWide && sideColumn}>
         <TeamScores
           scoresheet={scoresheet}
           selectedSide={selection.side}
@@ -108,6 +115,7 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
             ))}
           </PanelLayout>
         )}
+        <Button kind="quiet" label={t('scoring.openGame')} to={`/games/${scoresheet.id}`} />
       </Columns>
       {openSheet === 'forfeit' && <ForfeitSheet game={scoresheet} onClose={closeSheet} />}
       {openSheet === 'result' && (
