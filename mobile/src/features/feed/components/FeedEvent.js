@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, IconDisc, Pinnie, Row, Stack, Tap, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { sizes, space } from '../../../theme/theme';
+import AchievementBadge from '../../awards/components/AchievementBadge';
 import { formatEvent, formatEventDetail } from '../feedText';
 import CheerButton from './CheerButton';
 
@@ -17,7 +18,7 @@ export const KIND_BADGES = {
 };
 
 const EventImage = ({ event: { achievement, game } }) => {
-  if (achievement) return <IconDisc icon={achievement.icon} tone={achievement.tier} size={sizes.touch} />;
+  if (achievement) return <AchievementBadge icon={achievement.icon} tier={achievement.tier} size={sizes.touch} />;
   const winner = game[winnerSide(game)];
   return winner ? (
     <Pinnie name={winner.name} color={winner.color} size={42} />
