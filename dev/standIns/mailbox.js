@@ -2,6 +2,12 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
+async function parseMessage(stream, session) {
+  const { subject, text, headers } = await PostalMime.parse(await buffer(stream));
+  const to = session.envelope.rcptTo.map(({ address }) => address).join();
+  return { to, subject, text, headers, receivedAt: new Date() };
+}
+
 /** A local SMTP server that keeps what it receives. It refuses any address in `refused`. */
 export async function startMailbox({ port = 0, messages = [] } = {}) {
   const refused = new Set();
@@ -11,16 +17,11 @@ export async function startMailbox({ port = 0, messages = [] } = {}) {
     closeTimeout: 1,
     onRcptTo: ({ address }, _session, done) =>
       done(refused.has(address) ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null),
-    async onData(stream, session, done) {
-      const { subject, text, headers } = await PostalMime.parse(await buffer(stream));
-      messages.push({
-        to: session.envelope.rcptTo.map(({ address }) => address).join(),
-        subject,
-        text,
-        headers,
-        receivedAt: new Date(),
-      });
-      done();
+    onData(stream, session, done) {
+      parseMessage(stream, session).then(message => {
+        messages.push(message);
+        done();
+      }, done);
     },
   });
   // A sender that is killed mid-message is no fault of the mailbox.

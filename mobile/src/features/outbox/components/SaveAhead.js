@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useRuntime } from '../../../api';
 import { addressOf } from '../../../api/readsApi';
 import { replySaved } from '../../../store/savedSlice';
+import saveCard from '../../cards/saveAhead';
 import savePlay from '../../play/saveAhead';
 import saveScoring from '../../scoring/saveAhead';
 
@@ -32,7 +33,7 @@ const SaveAhead = () => {
     const saveAll = throttle(() => {
       const me = store.getState().session.user;
       const context = { save, saveReply, request, me, today: dayOf(Date.now(), me.school.timezone) };
-      return Promise.allSettled([savePlay(context), saveScoring(context), save('/me/inbox'), save('/me/stats')]);
+      return Promise.allSettled([savePlay(context), saveScoring(context), save('/me/inbox'), saveCard(context)]);
     }, AT_MOST_EVERY_MS);
 
     const timer = setInterval(saveAll, AT_LEAST_EVERY_MS);
