@@ -21,6 +21,7 @@ create table closures (
   foreign key (school_id, notice_id) references notices (school_id, id) on delete set null (notice_id)
 );
 create index on closures (school_id, position);
+create index on closures (school_id, date);
 create index on closures (notice_id);
 
 create table closure_games (

@@ -1,4 +1,5 @@
 import { after, choice, clockTime, day, id, instant, line, listOf, phrase, record } from '../validation/index.js';
+import { endTimeField } from '../venues/schemas.js';
 
 export const CLOSURE_STATUSES = ['postponed', 'cancelled'];
 export const REASON_MAX = 160;
@@ -11,7 +12,7 @@ const venueList = () => listOf(line(80), VENUES_MAX).nullable();
 export const closureScopeSchema = record({
   date: day().required(),
   fromTime: clockTime().nullable(),
-  toTime: after(clockTime().nullable(), 'fromTime'),
+  toTime: endTimeField().nullable(),
   venues: venueList(),
   status: choice(CLOSURE_STATUSES).required(),
 });

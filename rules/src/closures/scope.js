@@ -7,7 +7,7 @@ export function getClosureWindow({ date, fromTime, toTime, venues }, zone) {
   return {
     dayStart: day.from,
     from: fromTime ? atLocal(date, fromTime, zone) : day.from,
-    to: toTime ? atLocal(date, toTime, zone) : day.to,
+    to: toTime && toTime !== '00:00' ? atLocal(date, toTime, zone) : day.to,
     venueKeys: venues?.length ? venues.map(venueKey) : null,
   };
 }

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'ChangeLog', path: 'admin/log', load: () => import('./screens/ChangeLogScreen') }];

@@ -1,5 +1,10 @@
 import { useRead } from '../../api';
+import { usePolling } from './usePolling';
 
-/** How much waits for staff behind each entry of the console's menu, by the entry's key. */
-export const useConsoleCounts = isWanted =>
-  useRead(isWanted ? '/admin/counts' : null, { topics: ['games', 'staff:counts'] }).data?.counts ?? {};
+const POLL_INTERVAL_MS = 60_000;
+
+/** The number of pending items for each console menu entry, by the entry's key. */
+export function useConsoleCounts(isEnabled) {
+  const read = useRead(isEnabled ? '/admin/counts' : null, { topics: ['games', 'staff:counts'] });
+  return usePolling(read, POLL_INTERVAL_MS).data?.counts ?? {};
+}

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Reports', path: 'admin/reports', load: () => import('./screens/ReportsScreen') }];

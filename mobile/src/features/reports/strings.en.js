@@ -1,1 +1,42 @@
-export default {};
+export default {
+  subtitle: 'Participation by season, sport and venue',
+  printTitle: '{{school}}: participation report',
+  allSeasons: 'All seasons',
+  allSports: 'All sports',
+  chartField: 'Figure to chart',
+  totals: 'Totals',
+  previous: '{{value}} in {{season}}',
+  empty: 'No figures yet',
+  emptyBody: 'Reports fill in as teams register and results come in.',
+  createLeague: 'Create a league',
+  tables: { seasons: 'By season', sports: 'By sport', venues: 'Venue use' },
+  names: { seasons: 'Season', sports: 'Sport', venues: 'Venue' },
+  fields: {
+    participantCount: 'Unique participants',
+    participationCount: 'Participations',
+    teamCount: 'Teams',
+    gameCount: 'Games',
+    forfeitRate: 'Forfeit rate',
+    returningRate: 'Returning players',
+    hours: 'Hours played',
+    forfeitCount: 'Forfeits',
+    cancelledCount: 'Cancelled',
+  },
+  notes: {
+    participantCount: 'Each person once',
+    participationCount: 'One per player per game',
+    teamCount: 'Registered',
+    gameCount: 'Finals and forfeits',
+    forfeitRate: 'Of those games',
+    returningRate: 'Back for another season',
+  },
+  definitions: {
+    participantCount:
+      'People who were in the line-up of at least one game. Someone who plays three sports counts once. Deleted accounts are left out.',
+    participationCount: 'One for each player in the line-up of each game. The side that shows up for a forfeit counts.',
+    teamCount: 'Teams that registered, including those that withdrew after they were scheduled.',
+    gameCount: 'Games with a result: final or forfeit, playoffs included.',
+    forfeitRate: 'Forfeited games, as a share of the games with a result.',
+    returningRate: 'The share of unique participants who had already played any sport here in an earlier season.',
+  },
+};

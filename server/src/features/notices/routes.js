@@ -1,7 +1,8 @@
 import { noticeSchema, templateSchema } from '@pinnie/rules/notices';
 import { choice, id, line, record } from '@pinnie/rules/validation';
 import { pageFields } from '../../platform/paging.js';
-import { number, pageOf, time } from '../../platform/reply.js';
+import { number, pageOf, text, time } from '../../platform/reply.js';
+import { listAudienceOptions } from './audienceOptions.js';
 import { HISTORY_FILTERS, RECIPIENT_FILTERS, listNotices, listRecipients, loadNotice, retryNotice } from './history.js';
 import { countUnread, listInbox, markRead } from './inbox.js';
 import { messageReply, noticeReply, recipientReply, templateReply } from './replies.js';
@@ -27,6 +28,13 @@ export default [
     body: noticeSchema.pick(['audience']),
     reply: { recipientCount: number, emailCount: number },
     run: (ctx, { body }) => countRecipients(ctx, body.audience),
+  },
+  {
+    method: 'GET',
+    url: '/notices/audiences',
+    access: 'admin',
+    reply: { leagues: [{ id: text, name: text, season: text, divisions: [{ id: text, name: text }] }], venues: [text] },
+    run: listAudienceOptions,
   },
   {
     method: 'GET',

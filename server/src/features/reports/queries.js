@@ -8,7 +8,8 @@ export async function loadSeasons(ctx) {
     ctx.db,
     sql`
       select l.id, l.season, l.sport,
-        coalesce((select min(starts_at) from games where league_id = l.id), l.reg_closes) as starts_at
+        coalesce((select min(starts_at) from games where league_id = l.id), l.reg_closes) as starts_at,
+        (select true from games where league_id = l.id and status in ('final', 'forfeit') order by status limit 1) as has_results
       from leagues l where l.school_id = ${ctx.schoolId} and l.status <> 'draft'`,
   );
   return groupIntoSeasons(leagues);

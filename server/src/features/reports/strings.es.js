@@ -2,7 +2,7 @@ export default {
   columns: {
     seasons: 'Temporada',
     sports: 'Deporte',
-    venues: 'Lugar',
+    venues: 'Sede',
     participantCount: 'Participantes únicos',
     participationCount: 'Participaciones',
     returningCount: 'Jugadores que repiten',

@@ -4,17 +4,33 @@ import { useMe } from '../../../api';
 import { Badge, Card, Grid, IconDisc, Row, Screen, Section, Text } from '../../../components';
 import { CONSOLE_MENU } from '../../../navigation/menus';
 import { useLayout } from '../../../theme/useLayout';
+import QuickActions from '../../tonight/components/QuickActions';
+import SearchButton from '../../tonight/components/SearchButton';
+import SetupGuide from '../../tonight/components/SetupGuide';
+import TaskList from '../../tonight/components/TaskList';
+import { useTasks } from '../../tonight/tonightApi';
 import { useConsoleCounts } from '../consoleApi';
 
 const TonightScreen = lazy(() => import('../../tonight/screens/TonightScreen'));
 const ScoresScreen = lazy(() => import('../../scoring/screens/ScoresScreen'));
 
-/** On a phone, this stands in for the desktop's rail. */
+const COLLAPSED_TASK_COUNT = 3;
+
+/** The phone's equivalent of the desktop rail. */
 const ConsoleMenu = () => {
   const { t } = useTranslation();
   const counts = useConsoleCounts(true);
+  const { setup, items: tasks = [] } = useTasks().data ?? {};
   return (
-    <Screen large title={t('common.menu.admin')} eyebrow={useMe().school.name}>
+    <Screen
+      large
+      title={t('common.menu.admin')}
+      eyebrow={useMe().school.name}
+      icons={<SearchButton isCompact />}
+      actions={<QuickActions />}
+    >
+      {setup && <SetupGuide setup={setup} />}
+      {tasks.length > 0 && <TaskList tasks={tasks} collapsedCount={COLLAPSED_TASK_COUNT} />}
       {CONSOLE_MENU.map(group => (
         <Section key={group.key} title={t(`common.menu.${group.key}`)}>
           <Grid min={140}>

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { ProgressBar, Stack, Table, Text } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { useLayout } from '../../../theme/useLayout';
+import { formatAudience } from '../formatAudience';
+import KindIcon from './KindIcon';
+import NoticeStatusBadge from './NoticeStatusBadge';
+
+const NoticeTable = ({ notices }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isWide } = useLayout();
+  const formatReadCount = ({ readCount, recipientCount }) =>
+    t('notices.history.readOf', { read: format.number(readCount), total: format.number(recipientCount) });
+
+  const renderTitle = notice => (
+    <>
+      <KindIcon kind={notice.kind} size={32} />
+      <Stack gap="none" grow>
+        <Text variant="strong" lines={2}>
+          {notice.title}
+        </Text>
+        <Text variant="caption" tone="muted" lines={1}>
+          {formatAudience(notice, t, format)}
+        </Text>
+        {!isWide && (
+          <Text variant="caption" tone="muted">
+            {`${format.when(notice.sentAt)} · ${formatReadCount(notice)}`}
+          </Text>
+        )}
+      </Stack>
+    </>
+  );
+  const renderReadCount = notice => (
+    <Stack gap="xs" grow>
+      <Text variant="caption">{formatReadCount(notice)}</Text>
+      <ProgressBar label={formatReadCount(notice)} share={notice.readCount / notice.recipientCount} />
+    </Stack>
+  );
+
+  const columns = [
+    { key: 'title', title: t('notices.history.notice'), flex: 3, render: renderTitle },
+    {
+      key: 'senderName',
+      title: t('notices.history.sender'),
+      wideOnly: true,
+      render: row => row.senderName ?? 'Pinnie',
+    },
+    {
+      key: 'sentAt',
+      title: t('notices.history.time'),
+      width: 170,
+      wideOnly: true,
+      render: row => format.when(row.sentAt),
+    },
+    { key: 'readCount', title: t('notices.history.read'), width: 150, wideOnly: true, render: renderReadCount },
+    {
+      key: 'status',
+      title: t('notices.history.status'),
+      width: isWide ? 96 : 72,
+      align: 'right',
+      render: row => <NoticeStatusBadge status={row.status} />,
+    },
+  ];
+  return (
+    <Table
+      label={t('common.menu.notices')}
+      columns={columns}
+      rows={notices}
+      linkOf={({ id }) => `/admin/notices/${id}`}
+    />
+  );
+};
+
+export default NoticeTable;

@@ -1,0 +1,3 @@
+export default {
+  'GET /admin/counts': { allowed: ['otherAdmin'], createRequest: ({ campus }) => ({ sender: campus.admin }) },
+};
