@@ -22,3 +22,16 @@ test('a short team goes from a warning to a concession', async ({ server, campus
   const { items } = await away.captain.get('/me/inbox');
   expect(items.map(notice => notice.title)).toContain('Net Gains conceded');
 });
+
+test('an answer given offline shows at once and is sent on reconnect', async ({ campus, open }) => {
+  const { home, game } = await campus.matchup();
+  const page = await open(home.captain, '/play');
+  await see(page, 'Nobody is in yet');
+  await page.context().setOffline(true);
+  await press(page, "I'm in");
+  await see(page, '1 is in, enough to play');
+
+  await page.context().setOffline(false);
+  const getAttendance = () => home.captain.get(`/games/${game.id}/attendance`);
+  await expect.poll(getAttendance).toMatchObject({ teams: [{ attendingCount: 1 }] });
+});

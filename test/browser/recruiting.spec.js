@@ -4,6 +4,7 @@ import { DESKTOP, expect, field, link, press, review, see, test } from './journe
 test('an invite link carries a newcomer through sign-up onto the roster', async ({ campus, open }) => {
   const team = await campus.team(await campus.league());
   const page = await open(null, `/join/${team.inviteCode}`);
+  await see(page, 'A team is waiting for you');
   await press(page, 'Create an account');
   await field(page, 'Full name').fill('Ines Duarte');
   await field(page, 'Email').fill(`ines-${unique()}@example.edu`);

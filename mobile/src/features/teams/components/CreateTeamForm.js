@@ -41,6 +41,7 @@ const CreateTeamForm = ({ league, divisionId }) => {
     else go(`/teams/${result.data.id}`, { replace: true });
   });
   useLeaveGuard(form);
+  const markSaved = () => form.reset(form.getValues(), { keepErrors: true });
 
   const { divisionId: selectedDivisionId, ...team } = useWatch({ control: form.control });
   const isDivisionFull = useFormState({ control: form.control }).errors.root?.type === 'teams.divisionFull';
@@ -65,7 +66,9 @@ const CreateTeamForm = ({ league, divisionId }) => {
       />
       {league.isGroupLeague && <GroupField form={form} name="groupId" hint={t('teams.create.groupHint')} />}
       <FormError form={form} />
-      {isDivisionFull && <JoinWaitlistButton divisionId={division.id} team={team} />}
+      {isDivisionFull && (
+        <JoinWaitlistButton key={division.id} divisionId={division.id} team={team} onJoined={markSaved} />
+      )}
       <SubmitButton form={form} label={t('teams.create.submit')} />
     </>
   );

@@ -22,7 +22,7 @@ const InviteCard = ({ team }) => {
   const { updateTeam } = useTeamActions(team);
   const [isInviting, setInviting] = useState(false);
   const [isQrOpen, setQrOpen] = useState(false);
-  if (!team.inviteCode || team.withdrawnAt || !isRosterOpen(team.league, now)) return null;
+  if (!team.inviteCode || !isRosterOpen(team.league, now)) return null;
 
   const hasRoom = team.rosterSize < team.maxRoster;
   const url = `${serverUrl}/join/${team.inviteCode}`;

@@ -13,7 +13,6 @@ const Roster = ({ team }) => {
   const { isAdmin, canManage } = useTeamRole(team);
   const [selectedMember, setSelectedMember] = useState(null);
   const [isAdding, setAdding] = useState(false);
-  if (team.withdrawnAt) return null;
 
   const size = <Text tone="muted">{t('teams.rosterSize', { size: team.rosterSize, max: team.maxRoster })}</Text>;
   return (

@@ -17,11 +17,29 @@ const HeroLink = ({ icon, label, to }) => (
   </Tap>
 );
 
+const HeroLinks = ({ team }) => {
+  const { t } = useTranslation();
+  const sport = useSports().get(team.sport);
+  return (
+    <Row wrap gap="none">
+      <HeroLink icon={sport.icon} label={team.leagueName} to={`/leagues/${team.leagueId}`} />
+      {team.group && (
+        <HeroLink
+          icon="shield-crown"
+          label={team.groupApproved ? team.group.name : t('teams.groupUnapproved', { group: team.group.name })}
+          to={`/groups/${team.group.id}`}
+        />
+      )}
+    </Row>
+  );
+};
+
 const TeamHero = ({ team }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { serverUrl } = useRuntime();
-  const sport = useSports().get(team.sport);
+  // Two links do not fit beside the crest on a phone.
+  const hasInlineLinks = isWide || !team.group;
   const shareTeam = () => shareLink(team.name, `${serverUrl}/teams/${team.id}`);
 
   return (
@@ -32,7 +50,7 @@ const TeamHero = ({ team }) => {
       <Row gap="xs" style={styles.toolbar}>
         <BackButton />
         <Stack grow />
-        <FollowButton team={team} />
+        {!team.withdrawnAt && <FollowButton team={team} />}
         <IconButton icon="share-variant" label={t('teams.shareTeam')} onPress={shareTeam} />
       </Row>
       <Row gap="lg">
@@ -45,18 +63,10 @@ const TeamHero = ({ team }) => {
           <Text variant={isWide ? 'display' : 'title'} level={1}>
             {team.name}
           </Text>
-          <Row wrap gap="none">
-            <HeroLink icon={sport.icon} label={team.leagueName} to={`/leagues/${team.leagueId}`} />
-            {team.group && (
-              <HeroLink
-                icon="shield-crown"
-                label={team.groupApproved ? team.group.name : t('teams.groupUnapproved', { group: team.group.name })}
-                to={`/groups/${team.group.id}`}
-              />
-            )}
-          </Row>
+          {hasInlineLinks && <HeroLinks team={team} />}
         </Stack>
       </Row>
+      {!hasInlineLinks && <HeroLinks team={team} />}
     </View>
   );
 };
@@ -65,7 +75,7 @@ const styles = StyleSheet.create({
   hero: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.lg, paddingTop: space.sm },
   wideHero: { paddingHorizontal: space.xxl + space.xs, paddingBottom: space.section },
   glow: { position: 'absolute', top: -70, left: -120, width: 380, height: 360, pointerEvents: 'none' },
-  toolbar: { marginHorizontal: -space.sm, marginBottom: space.xs },
+  toolbar: { marginHorizontal: -space.sm, marginBottom: space.md },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,16 +59,24 @@ const PhoneTabs = ({ team, canManage, hasSettings }) => {
   );
 };
 
-const TeamContent = ({ team }) => {
+const WithdrawnTeamContent = ({ team }) => {
   const { t } = useTranslation();
+  return (
+    <>
+      <Banner icon="flag-variant" title={t('teams.withdrawnTitle')} body={t('teams.withdrawnBody')} />
+      <Columns sideFirst sideWidth={SIDE_WIDTH} side={<TeamRecord team={team} />}>
+        <TeamGames team={team} />
+      </Columns>
+    </>
+  );
+};
+
+const TeamContent = ({ team }) => {
   const { isWide } = useLayout();
   const { isMember, isActive, canManage } = useTeamRole(team);
   const Layout = isWide ? DesktopColumns : PhoneTabs;
   return (
     <>
-      {Boolean(team.withdrawnAt) && (
-        <Banner icon="flag-variant" title={t('teams.withdrawnTitle')} body={t('teams.withdrawnBody')} />
-      )}
       {isMember && isActive && <WaiverBanner />}
       {!isMember && isActive && <JoinTeamPrompt team={team} />}
       <Layout canManage={canManage} team={team} hasSettings={canManage || (isMember && isActive)} />
@@ -82,7 +90,7 @@ const TeamScreen = ({ route }) => {
   return (
     <Screen title={read.data?.name ?? t('teams.team')} hero={read.data && <TeamHero team={read.data} />}>
       <Loaded read={read} skeleton={<Skeleton count={5} height={72} />}>
-        {team => <TeamContent team={team} />}
+        {team => (team.withdrawnAt ? <WithdrawnTeamContent team={team} /> : <TeamContent team={team} />)}
       </Loaded>
     </Screen>
   );
