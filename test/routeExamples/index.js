@@ -11,7 +11,7 @@ import { readdirSync } from 'node:fs';
  * `createRequest(fixture)` returns a request that succeeds: `{ sender, params?, query?, body? }`, where `sender` is an
  * API client. It creates any other record through the API, with `unique()` in names, since one school runs many
  * examples. The fixture has `campus`, `stranger`, `mailbox`, and a new `league`, `home`, `away` and future `game`
- * from `campus.matchup({ size: 2 })`.
+ * from `campus.matchup({ size: 2 })`. It has `runJobs` where the server does not run its job queue.
  *
  * `allowed` lists the outsiders who may send that same request. Every other outsider must get 401, 403 or 404.
  *   stranger     has no session

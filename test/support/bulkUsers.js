@@ -3,11 +3,11 @@ import { insertMany } from '../../server/src/platform/database.js';
 import { startSession } from '../../server/src/platform/sessions.js';
 
 /** Inserts students directly, because signing each one up would cost a bcrypt hash. */
-export async function insertStudents({ db }, schoolId, count) {
+export async function insertStudents({ db }, schoolId, count, columns) {
   const students = Array.from({ length: count }, (_, index) => {
     const id = randomUUID();
     const names = { displayName: `Student ${index}`, searchName: `student ${index}` };
-    return { id, schoolId, email: `${id}@example.edu`, emailOptIn: true, ...names };
+    return { id, schoolId, email: `${id}@example.edu`, emailOptIn: true, ...names, ...columns };
   });
   const enrollments = students.map(student => ({ schoolId, userId: student.id }));
   await insertMany(db, 'users', students);

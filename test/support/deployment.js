@@ -44,8 +44,8 @@ export async function spawnServer(entryPoint, environment) {
 }
 
 /** Creates a scratch database and a mailbox, on which the production commands run as child processes. */
-export async function createDeployment() {
-  const [database, mailbox] = await Promise.all([createScratchDatabase(), startMailbox()]);
+export async function createDeployment(templateName) {
+  const [database, mailbox] = await Promise.all([createScratchDatabase(templateName), startMailbox()]);
   const environment = environmentFor(database, mailbox, 0);
   const servers = [];
 

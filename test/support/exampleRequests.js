@@ -1,9 +1,9 @@
 import { apiClient } from './client.js';
 
 /** Creates the records that a route example's `createRequest` receives. */
-export async function createExampleFixture(campus, mailbox) {
+export async function createExampleFixture(campus, { mailbox, runJobs }) {
   const matchup = await campus.matchup({ size: 2 });
-  return { campus, mailbox, stranger: apiClient(campus.admin.origin), ...matchup };
+  return { campus, mailbox, runJobs, stranger: apiClient(campus.admin.origin), ...matchup };
 }
 
 export const getRouteKey = route => `${route.method} ${route.url}`;

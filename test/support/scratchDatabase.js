@@ -24,9 +24,9 @@ async function template(client) {
   return name;
 }
 
-/** An empty, migrated database on the local server: `{ url, drop }`. */
-export async function createScratchDatabase() {
+/** Creates a copy of `templateName`, by default an empty, migrated database. Returns `{ name, url, drop }`. */
+export async function createScratchDatabase(templateName) {
   const name = scratchName();
-  await onServer(async client => createDatabase(client, name, await template(client)));
+  await onServer(async client => createDatabase(client, name, templateName ?? (await template(client))));
   return { name, url: siblingUrl(name), drop: () => onServer(client => dropDatabase(client, name)) };
 }

@@ -46,7 +46,7 @@ describe('each route admits its sender and only the listed outsiders', { concurr
   for (const [routeKey, { allowed, createRequest, expectedStatus }] of Object.entries(examples)) {
     test(routeKey, async () => {
       const campus = await server.campus();
-      const fixture = await createExampleFixture(campus, server.mailbox);
+      const fixture = await createExampleFixture(campus, server);
       const outsiders = await createOutsiders(campus);
       const request = await createRequest(fixture);
       const sendAs = role => sendExampleRequest(routeKey, { ...request, sender: outsiders[role] });

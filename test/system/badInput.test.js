@@ -52,7 +52,7 @@ describe('bad input never causes a 5xx, and each 4xx has a readable message', { 
     if (!examples[routeKey] || !takesInput) continue;
 
     test(routeKey, async () => {
-      const fixture = await createExampleFixture(await server.campus(), server.mailbox);
+      const fixture = await createExampleFixture(await server.campus(), server);
       const { sender, ...input } = await examples[routeKey].createRequest(fixture);
 
       for (const { path, value } of generateMutations(route, routeIndex, input)) {
