@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { createPool } from './database.js';
@@ -24,6 +26,27 @@ function createAdapterPool(databaseUrl) {
   return pool;
 }
 
+/**
+ * Wraps `pool` for the adapter, which calls `connect` only for its LISTEN client. The adapter releases that client on
+ * close only once LISTEN has completed, so `waitForListener` must resolve before the adapter is closed.
+ */
+function trackListener(pool) {
+  let listening;
+  return {
+    query: (...args) => pool.query(...args),
+    connect() {
+      const connecting = pool.connect();
+      listening = Promise.allSettled([connecting.then(client => once(client, 'drain'))]);
+      return connecting;
+    },
+    async waitForListener() {
+      await listening;
+      // The adapter stores the client in a promise continuation.
+      await setImmediate();
+    },
+  };
+}
+
 /** Replaces the topics that a socket hears about. Topics that start with `staff:` are for admins. */
 function watch(socket, topics) {
   const { user, school } = socket.data;
@@ -40,6 +63,7 @@ function watch(socket, topics) {
 /** The signed-in socket. Its events name what changed, and apps then read it through the API. */
 export function createLive(databaseUrl) {
   const pool = createAdapterPool(databaseUrl);
+  const trackedPool = trackListener(pool);
   const io = new Server({
     path: '/api/socket',
     transports: ['websocket'],
@@ -65,7 +89,9 @@ export function createLive(databaseUrl) {
     attach(httpServer, parts) {
       isAttached = true;
       io.adapter(
-        createAdapter(pool, { errorHandler: error => parts.log.warn(`Socket fan-out failed: ${error.message}`) }),
+        createAdapter(trackedPool, {
+          errorHandler: error => parts.log.warn(`Socket fan-out failed: ${error.message}`),
+        }),
       );
       io.use((socket, next) =>
         identify(parts, socket.handshake.auth.token).then(
@@ -105,6 +131,7 @@ export function createLive(databaseUrl) {
       if (isAttached) {
         isAttached = false;
         io.engine.close();
+        await trackedPool.waitForListener();
         await io.sockets.adapter.close();
       }
       if (!pool.ending) await pool.end();

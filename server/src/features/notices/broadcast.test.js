@@ -1,27 +1,24 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import { io } from 'socket.io-client';
 import { sendNotice } from '../../../../test/support/notices.js';
 import { serverForTests } from '../../../../test/support/serverForTests.js';
+import { connectSocket, getEventPayloads } from '../../../../test/support/sockets.js';
+import { waitUntil } from '../../../../test/support/waitUntil.js';
 
 const server = await serverForTests({ live: true });
 
 /** Returns `waitForTitles(lastTitle)`, which resolves to the titles of all pushes once `lastTitle` has arrived. */
 async function recordPushes(context, person) {
-  const auth = { token: person.session.accessToken };
-  const socket = io(server.origin, { path: '/api/socket', transports: ['websocket'], forceNew: true, auth });
+  const socket = await connectSocket(person);
   context.after(() => socket.close());
-  const titles = [];
-  socket.on('push', message => titles.push(message.title));
-  await once(socket, 'connect');
+  const getTitles = () => getEventPayloads(socket, 'push').map(message => message.title);
   return async lastTitle => {
-    while (!titles.includes(lastTitle)) await once(socket, 'push');
-    return titles;
+    await waitUntil(() => getTitles().includes(lastTitle));
+    return getTitles();
   };
 }
 
-test('each notice to everyone reaches an open socket exactly once', { timeout: 30_000 }, async context => {
+test('each notice to everyone reaches an open socket exactly once', async context => {
   const campus = await server.campus();
   const waitForTitles = await recordPushes(context, await campus.student({ emailOptIn: true }));
   await sendNotice(campus, { title: 'First' });
@@ -30,7 +27,7 @@ test('each notice to everyone reaches an open socket exactly once', { timeout: 3
   assert.deepEqual(await waitForTitles('Second'), ['First', 'Second']);
 });
 
-test('a notice to everyone does not reach a socket of another school', { timeout: 30_000 }, async context => {
+test('a notice to everyone does not reach a socket of another school', async context => {
   const [campus, otherCampus] = [await server.campus(), await server.campus()];
   const waitForTitles = await recordPushes(context, campus.admin);
   await sendNotice(otherCampus, { title: 'Other school' });

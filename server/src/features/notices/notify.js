@@ -52,7 +52,9 @@ export async function notify(ctx, { kind, userIds, text, aboutUserId = null }) {
     };
   });
 
-  const [{ title, body, link }] = messages;
+  // The history shows one recipient's copy, preferably in the sender's language.
+  const sampleIndex = readers.findIndex(reader => reader.language === ctx.language);
+  const { title, body, link } = messages[sampleIndex] ?? messages[0];
   const notice = await insertNotice(ctx, {
     kind,
     title,

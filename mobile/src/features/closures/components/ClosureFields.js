@@ -1,7 +1,7 @@
 import { CLOSURE_STATUSES, REASON_MAX } from '@pinnie/rules/closures';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField, Pills, PillsField, Row, Stack, TextField, TimeField, asField } from '../../../components';
+import { Card, DateField, Grid, Pills, PillsField, Stack, TextField, TimeField, asField } from '../../../components';
 import VenuePills from './VenuePills';
 
 const VenuesField = asField(VenuePills);
@@ -27,14 +27,13 @@ const ClosureFields = ({ form, venueNames }) => {
     <>
       <Card gap="lg">
         <DateField form={form} name="date" label={t('closures.date')} />
-        <Row gap="md" align="flex-start">
+        <Grid min={200}>
           <TimeField
             form={form}
             name="fromTime"
             label={t('closures.from')}
             placeholder={t('closures.dayStart')}
             clearable
-            grow
           />
           <TimeField
             form={form}
@@ -42,9 +41,8 @@ const ClosureFields = ({ form, venueNames }) => {
             label={t('closures.until')}
             placeholder={t('closures.dayEnd')}
             clearable
-            grow
           />
-        </Row>
+        </Grid>
         <VenuesField
           form={form}
           name="venues"

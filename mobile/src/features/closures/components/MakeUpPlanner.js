@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreview } from '../../../api';
 import { Banner, Button, Card, EmptyState, Loaded, Row, Stack, Text } from '../../../components';
+import { useLayout } from '../../../theme/useLayout';
 import QueuedWrites from '../../console/components/QueuedWrites';
 import { useClosureWrites } from '../closuresApi';
 import EventList from './EventList';
@@ -13,6 +14,7 @@ const DEFAULT_OPTIONS = { firstDate: null, lastDate: null, venues: [] };
 
 const Proposals = ({ proposals, unplacedGames, onAccept, onEditOptions }) => {
   const { t } = useTranslation();
+  const Actions = useLayout().isWide ? Row : Stack;
   const [excludedIds, setExcludedIds] = useState([]);
   const slots = proposals
     .filter(({ game }) => !excludedIds.includes(game.id))
@@ -32,7 +34,7 @@ const Proposals = ({ proposals, unplacedGames, onAccept, onEditOptions }) => {
           </Text>
           <Text tone="muted">{t('closures.makeUps.foundBody')}</Text>
         </Stack>
-        <Row wrap>
+        <Actions gap="sm">
           {slots.length > 0 && (
             <Button
               icon="check"
@@ -41,7 +43,7 @@ const Proposals = ({ proposals, unplacedGames, onAccept, onEditOptions }) => {
             />
           )}
           <Button kind="secondary" icon="tune-variant" label={t('closures.makeUps.options')} onPress={onEditOptions} />
-        </Row>
+        </Actions>
       </Card>
       {proposals.length > 0 && (
         <ProposalTable

@@ -1,7 +1,7 @@
 import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api';
-import { Badge, Card, Grid, IconDisc, Row, Screen, Section, Text } from '../../../components';
+import { Badge, IconDisc, List, ListRow, Screen, Section } from '../../../components';
 import { CONSOLE_MENU } from '../../../navigation/menus';
 import { useLayout } from '../../../theme/useLayout';
 import QuickActions from '../../tonight/components/QuickActions';
@@ -33,17 +33,17 @@ const ConsoleMenu = () => {
       {tasks.length > 0 && <TaskList tasks={tasks} collapsedCount={COLLAPSED_TASK_COUNT} />}
       {CONSOLE_MENU.map(group => (
         <Section key={group.key} title={t(`common.menu.${group.key}`)}>
-          <Grid min={140}>
+          <List>
             {group.items.map(({ key, icon, path }) => (
-              <Card key={key} to={path} gap="sm">
-                <Row spread>
-                  <IconDisc icon={icon} />
-                  {counts[key] > 0 && <Badge tone="loss" label={counts[key]} />}
-                </Row>
-                <Text variant="strong">{t(`common.menu.${key}`)}</Text>
-              </Card>
+              <ListRow
+                key={key}
+                to={path}
+                start={<IconDisc icon={icon} />}
+                title={t(`common.menu.${key}`)}
+                badge={counts[key] > 0 && <Badge tone="loss" label={counts[key]} />}
+              />
             ))}
-          </Grid>
+          </List>
         </Section>
       ))}
     </Screen>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ProgressBar, Stack, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import { space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { formatAudience } from '../formatAudience';
 import KindIcon from './KindIcon';
@@ -16,12 +18,12 @@ const NoticeTable = ({ notices }) => {
   const renderTitle = notice => (
     <>
       <KindIcon kind={notice.kind} size={32} />
-      <Stack gap="none" grow>
+      <Stack gap="none" grow style={styles.title}>
         <Text variant="strong" lines={2}>
           {notice.title}
         </Text>
         <Text variant="caption" tone="muted" lines={1}>
-          {formatAudience(notice, t, format)}
+          {notice.audience ? formatAudience(notice, t, format) : notice.body.split('\n')[0]}
         </Text>
         {!isWide && (
           <Text variant="caption" tone="muted">
@@ -71,5 +73,7 @@ const NoticeTable = ({ notices }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({ title: { paddingVertical: space.sm } });
 
 export default NoticeTable;

@@ -84,7 +84,11 @@ const NewNoticeScreen = ({ route }) => {
             form={form}
             name="channels"
             label={t('notices.composer.channels')}
-            options={CHANNELS.map(value => ({ value, label: t(`notices.reach.${value}`) }))}
+            options={CHANNELS.map(value => ({
+              value,
+              label: t(`notices.reach.${value}`),
+              icon: channels.includes(value) ? 'check-bold' : 'plus',
+            }))}
             multiple
           />
         </Card>

@@ -1,10 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { List, ListRow, Table } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Grid, List, Stack, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import { space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { TABLE_FIELDS, formatField } from '../reportFields';
 
 const getRowKey = row => row.key ?? row.name;
+
+const FigureRow = ({ row, fields, isSelected }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack gap="sm" style={styles.figureRow}>
+      <Text variant="lead" tone={isSelected ? 'accent' : 'text'}>
+        {row.name}
+      </Text>
+      <Grid columns={fields.length / 2} gap="sm">
+        {fields.map(field => (
+          <Stack key={field} gap="none">
+            <Text variant="strong">{formatField(row, field, format)}</Text>
+            <Text variant="caption" tone="muted">
+              {t(`reports.fields.${field}`)}
+            </Text>
+          </Stack>
+        ))}
+      </Grid>
+    </Stack>
+  );
+};
 
 /** A sortable table on a desktop and a list on a phone. `selectedKey` highlights the row that a filter selects. */
 const ReportTable = ({ table, rows, selectedKey }) => {
@@ -15,12 +39,10 @@ const ReportTable = ({ table, rows, selectedKey }) => {
   const isSelected = row => getRowKey(row) === selectedKey;
 
   if (!isWide) {
-    const formatSummary = row =>
-      fields.map(field => `${t(`reports.fields.${field}`)}\u00a0${formatField(row, field, format)}`).join(' · ');
     return (
       <List>
         {rows.map(row => (
-          <ListRow key={getRowKey(row)} title={row.name} subtitle={formatSummary(row)} highlight={isSelected(row)} />
+          <FigureRow key={getRowKey(row)} row={row} fields={fields} isSelected={isSelected(row)} />
         ))}
       </List>
     );
@@ -40,5 +62,7 @@ const ReportTable = ({ table, rows, selectedKey }) => {
     <Table label={t(`reports.tables.${table}`)} columns={columns} rows={rows} keyOf={getRowKey} isMine={isSelected} />
   );
 };
+
+const styles = StyleSheet.create({ figureRow: { padding: space.md } });
 
 export default ReportTable;

@@ -1,7 +1,8 @@
-import { HOUR_MS } from '@pinnie/rules/time';
+import { addDays, atLocal } from '@pinnie/rules/time';
 import { sql } from 'kysely';
 import { sendNotice } from '../../../server/src/features/notices/sendNotice.js';
 import { saveTemplate } from '../../../server/src/features/notices/templates.js';
+import { createRandom } from '../random.js';
 
 const TEMPLATES = [
   {
@@ -16,21 +17,21 @@ const TEMPLATES = [
 
 const createNotices = ({ leagues }) => [
   {
-    hoursAgo: 150,
+    daysAgo: 6,
     readShare: 0.78,
     audience: { type: 'everyone' },
     title: 'Late-Night Dodgeball is open',
-    body: 'Start a team or sign up as a free agent. The first 16 teams are in.',
+    body: 'Start a team or sign up as a free agent. Places go in the order that teams register.',
   },
   {
-    hoursAgo: 52,
+    daysAgo: 3,
     readShare: 0.9,
     audience: { type: 'league', refId: leagues.soccer.id },
     title: 'No metal cleats on the new turf',
     body: 'Officials check shoes before kickoff. Molded cleats and turf shoes are fine.',
   },
   {
-    hoursAgo: 21,
+    daysAgo: 1,
     readShare: 0.55,
     audience: { type: 'league', refId: leagues.basketball.id },
     title: 'Playoff rosters lock next week',
@@ -49,19 +50,17 @@ async function markDelivered(ctx, notice, readerIds) {
     where id = ${notice.id}`.execute(ctx.db);
 }
 
+/** Runs before the other steps, because an inbox is ordered by insertion and these notices are the oldest. */
 export default async function seedNotices(campus) {
-  const { director, maya, students, random, now } = campus;
-  for (const template of TEMPLATES)
-    await campus.as(director, ctx => saveTemplate(ctx, template), new Date(now - 200 * HOUR_MS));
+  const { director, maya, students, today, school } = campus;
+  const random = createRandom(9);
+  const getPastMorning = daysAgo => atLocal(addDays(today, -daysAgo), '10:15', school.timezone);
+  for (const template of TEMPLATES) await campus.as(director, ctx => saveTemplate(ctx, template), getPastMorning(9));
 
-  for (const { hoursAgo, readShare, ...fields } of createNotices(campus)) {
+  for (const { daysAgo, readShare, ...fields } of createNotices(campus)) {
     const readerIds = [director, maya, ...students.filter(() => random.chance(readShare))].map(user => user.id);
-    const sentAt = new Date(now - hoursAgo * HOUR_MS);
-    const notice = await campus.as(
-      director,
-      ctx => sendNotice(ctx, { ...fields, channels: ['push', 'email'] }),
-      sentAt,
-    );
+    const input = { ...fields, channels: ['push', 'email'] };
+    const notice = await campus.as(director, ctx => sendNotice(ctx, input), getPastMorning(daysAgo));
     await campus.as(director, ctx => markDelivered(ctx, notice, readerIds));
   }
 }
