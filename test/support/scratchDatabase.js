@@ -4,12 +4,14 @@ import { migrate, readMigrations } from '../../server/src/platform/migrate.js';
 
 const scratchName = () => `pinnie_scratch_${randomBytes(6).toString('hex')}`;
 
-/** A migrated database to copy, made once for each state of the migrations. */
-async function template(client) {
-  const digest = createHash('sha256')
-    .update(JSON.stringify(await readMigrations()))
-    .digest('hex');
-  const name = `pinnie_template_${digest.slice(0, 12)}`;
+export async function getMigrationsDigest() {
+  const migrations = JSON.stringify(await readMigrations());
+  return createHash('sha256').update(migrations).digest('hex').slice(0, 12);
+}
+
+/** Returns the name of a migrated database to copy, which is created once for each state of the migrations. */
+async function ensureTemplate(client) {
+  const name = `pinnie_template_${await getMigrationsDigest()}`;
   await client.query('select pg_advisory_lock(hashtext($1))', [name]);
   if (!(await databaseExists(client, name))) {
     const draft = scratchName();
@@ -27,6 +29,6 @@ async function template(client) {
 /** Creates a copy of `templateName`, by default an empty, migrated database. Returns `{ name, url, drop }`. */
 export async function createScratchDatabase(templateName) {
   const name = scratchName();
-  await onServer(async client => createDatabase(client, name, templateName ?? (await template(client))));
+  await onServer(async client => createDatabase(client, name, templateName ?? (await ensureTemplate(client))));
   return { name, url: siblingUrl(name), drop: () => onServer(client => dropDatabase(client, name)) };
 }
