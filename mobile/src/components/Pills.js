@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../theme/theme';
 import { useLayout } from '../theme/useLayout';
 import Icon from './Icon';
-import Row from './Row';
 import Strip from './Strip';
 import Tap from './Tap';
 import Text from './Text';
@@ -39,16 +38,16 @@ const Pills = ({ label, options, value, onChange, multiple, wrap }) => {
   });
 
   return wrap || isWide ? (
-    <Row wrap style={styles.wrapped} {...group}>
+    <View style={styles.wrapped} {...group}>
       {pills}
-    </Row>
+    </View>
   ) : (
     <Strip {...group}>{pills}</Strip>
   );
 };
 
 const styles = StyleSheet.create({
-  wrapped: { rowGap: 0 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   target: { maxWidth: '100%', minHeight: sizes.touch, justifyContent: 'center', borderRadius: radius.pill },
   pill: {
     flexDirection: 'row',
