@@ -52,7 +52,7 @@ export async function saveAnswer(ctx, gameId, { isAttending, startsAt }) {
     .values({ schoolId: ctx.schoolId, gameId, userId: ctx.user.id, ...answer })
     .onConflict(conflict => conflict.columns(['gameId', 'userId']).doUpdateSet(answer))
     .execute();
-  ctx.changed(`attendance:${gameId}`, 'staff:attendance');
+  ctx.changed(`attendance:${gameId}`, 'staff:counts');
   await ctx.announce('playersChanged', { userIds: [ctx.user.id] });
 }
 
