@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { createAchievement } from '../../../server/src/features/awards/customAchievements.js';
 import { grantManualAward } from '../../../server/src/features/awards/manualAwards.js';
 import { refreshPlayers } from '../../../server/src/features/awards/refreshPlayers.js';
@@ -21,6 +22,12 @@ export default function seedAwards(campus) {
     await rebuildHistograms(ctx);
     await createAchievement(ctx, LOYALIST);
     const { code } = await createAchievement(ctx, SPIRIT_AWARD);
+    // An award without a game is dated when it is granted, which would put all of them on the day of seeding.
+    await ctx.db
+      .updateTable('awards')
+      .set({ earnedAt: sql`earned_at - (1 + abs(hashtext(code)) % 14) * interval '1 day'` })
+      .where('teamId', 'is', null)
+      .execute();
 
     const note = 'You stayed late to help the crew take the goals down in the rain. Thank you!';
     const { id } = await grantManualAward(ctx, { userId: campus.theo.id, code, note });

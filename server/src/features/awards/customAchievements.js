@@ -1,5 +1,6 @@
-import { MAX_CUSTOM_ACHIEVEMENTS, evaluateAchievement } from '@pinnie/rules/awards';
+import { MAX_CUSTOM_ACHIEVEMENTS, MEASURES, evaluateAchievement } from '@pinnie/rules/awards';
 import { fold } from '@pinnie/rules/text';
+import isMatch from 'lodash/isMatch.js';
 import { lock } from '../../platform/database.js';
 import { againstRule, badInput, firstOr404, notFound } from '../../platform/errors.js';
 import { logChange } from '../changeLog/logChange.js';
@@ -8,7 +9,7 @@ import { lockPlay } from '../standings/refreshStandings.js';
 import { INITIAL_CURSOR, backfillNextBatch, listPlayerIds } from './backfill.js';
 import { loadRarities, loadTranslatedAchievements } from './catalog.js';
 import { loadHistories } from './histories.js';
-import { announceAwards } from './syncAwards.js';
+import { announceAwards, revokeAwards } from './syncAwards.js';
 
 const PREVIEW_SAMPLE_SIZE = 1000;
 const LOG_OPTIONS = { link: '/admin/achievements' };
@@ -76,8 +77,24 @@ export async function createAchievement(ctx, fields) {
   return finishSave(ctx, achievement, 'awards.log.created');
 }
 
+/** Revokes every award that play earned for an achievement. The backfill restores those that meet its new criteria. */
+async function revokeEarnedAwards(ctx, code) {
+  const revoked = await ctx.db
+    .selectFrom('awards')
+    .selectAll()
+    .where(eb => eb.and({ schoolId: ctx.schoolId, code, isManual: false }))
+    .execute();
+  await revokeAwards(ctx, revoked);
+  await announceAwards(ctx, { revoked, quiet: true });
+}
+
 export async function updateAchievement(ctx, id, fields) {
   await assertCanSave(ctx, fields, id);
+  const criteria = await firstOr404(
+    ctx.db.selectFrom('achievements').select(['measure', 'threshold']).where('id', '=', id),
+  );
+  // Recomputing a player never revokes an award of a permanent measure.
+  if (MEASURES[fields.measure].isPermanent && !isMatch(fields, criteria)) await revokeEarnedAwards(ctx, id);
   const achievement = await firstOr404(
     ctx.db
       .updateTable('achievements')

@@ -27,7 +27,7 @@ const loadPlayerRows = (ctx, userIds) =>
         array_to_json(array(
           select json_build_object(
             'id', t.id, 'userId', t.user_id, 'kind', t.kind, 'code', t.code, 'leagueId', t.league_id,
-            'teamId', t.team_id, 'gameId', t.game_id, 'isManual', t.is_manual
+            'teamId', t.team_id, 'gameId', t.game_id, 'isManual', t.is_manual, 'earnedAt', t.earned_at
           )
           from awards t where ${BELONGS_TO_PLAYER} and t.kind <> 'honor'
         )) as awards

@@ -1,5 +1,6 @@
 import { addMinutes } from '@pinnie/rules/time';
 import { sql } from 'kysely';
+import isEqual from 'lodash/isEqual.js';
 import { rowsOf, updateMany } from '../../platform/database.js';
 
 // A mistyped score is usually corrected within this delay, and a player with the app open needs no notice.
@@ -52,14 +53,20 @@ export async function announceAwards(ctx, { granted = [], revoked = [], quiet = 
   await ctx.announce('awardsChanged', { granted, revoked, quiet });
 }
 
-/** The stored awards whose game, team or value differs from the computed one, as rows for `updateMany`. */
+const getOrigin = ({ gameId = null, teamId, value = null, earnedAt }) => ({
+  gameId,
+  teamId,
+  value,
+  earnedAt: new Date(earnedAt),
+});
+
+/** The stored awards whose game, team, value or date differs from the computed one, as rows for `updateMany`. */
 function listUpdates(ctx, storedAwards, computedByKey) {
   return storedAwards.flatMap(stored => {
     const computed = computedByKey.get(getAwardKey(stored));
     if (!computed || stored.isManual) return [];
-    const { gameId = null, teamId, value = null, earnedAt } = computed;
-    const isUnchanged = gameId === stored.gameId && teamId === stored.teamId && value === (stored.value ?? null);
-    return isUnchanged ? [] : [{ id: stored.id, gameId, teamId, value, earnedAt: earnedAt ?? ctx.now }];
+    const origin = getOrigin({ ...computed, earnedAt: computed.earnedAt ?? stored.earnedAt });
+    return isEqual(origin, getOrigin(stored)) ? [] : [{ id: stored.id, ...origin }];
   });
 }
 

@@ -3,34 +3,35 @@ import { sql } from 'kysely';
 import { rowsOf } from '../../platform/database.js';
 
 function addTeamResult(line) {
-  const opponentSide = otherSide(line.side);
-  const isFinal = line.status === 'final';
-  return Object.assign(line, {
-    teamResult: resultFor(line, line.side),
-    opponentResult: resultFor(line, opponentSide),
-    teamScore: isFinal ? line[`${line.side}Score`] : null,
-    opponentScore: isFinal ? line[`${opponentSide}Score`] : null,
-  });
+  line.teamResult = resultFor(line, line.side);
+  line.opponentResult = resultFor(line, otherSide(line.side));
+  const scores = line.status === 'final' ? [line.homeScore, line.awayScore] : [null, null];
+  [line.teamScore, line.opponentScore] = line.side === 'home' ? scores : scores.reverse();
+  return line;
 }
 
+// The rows come back as one JSON value, which takes Node less CPU to parse than a result set of this width.
 async function loadLines(ctx, condition) {
-  const rows = await rowsOf(
+  const [{ lines }] = await rowsOf(
     ctx.db,
     sql`
-      select p.user_id, p.game_id, p.team_id, p.league_id, p.sport, l.season, p.on_roster, p.was_captain, p.result,
-        p.counted_values, p.points, p.fantasy, p.sportsmanship, g.status, g.home_score, g.away_score, g.forfeited_by,
-        g.is_playoff, g.is_championship, least(g.ends_at, g.finished_at) as ended_at,
-        case p.team_id when g.home_team_id then 'home' else 'away' end as side,
-        local_start::date as local_day, extract(hour from local_start)::int as local_hour
-      from game_players p
-      join games g on g.id = p.game_id
-      join leagues l on l.id = g.league_id
-      cross join timezone(${ctx.school.timezone}, g.starts_at) local_start
-      where ${condition} and p.school_id = ${ctx.schoolId} and g.status in ('final', 'forfeit')
-        and (p.on_roster or p.result is not null)
-      order by g.starts_at, g.id`,
+      select coalesce(json_agg(line order by "startsAt", "gameId"), '[]') as lines from (
+        select p.user_id "userId", p.game_id "gameId", p.team_id "teamId", p.league_id "leagueId", p.sport, l.season,
+          p.on_roster "onRoster", p.was_captain "wasCaptain", p.result, p.counted_values "countedValues", p.points,
+          p.fantasy, p.sportsmanship, g.status, g.home_score "homeScore", g.away_score "awayScore",
+          g.forfeited_by "forfeitedBy", g.is_playoff "isPlayoff", g.is_championship "isChampionship",
+          g.starts_at "startsAt", least(g.ends_at, g.finished_at) "endedAt",
+          case p.team_id when g.home_team_id then 'home' else 'away' end side,
+          local_start::date "localDay", date_part('hour', local_start) "localHour"
+        from game_players p
+        join games g on g.id = p.game_id
+        join leagues l on l.id = g.league_id
+        cross join timezone(${ctx.school.timezone}, g.starts_at) local_start
+        where ${condition} and p.school_id = ${ctx.schoolId} and g.status in ('final', 'forfeit')
+          and (p.on_roster or p.result is not null)
+      ) line`,
   );
-  return rows.map(addTeamResult);
+  return lines.map(addTeamResult);
 }
 
 /** The lines of these users, oldest first. `rules/src/awards/lines.js` describes a line. */

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '../../../api';
 import { Banner, Button, Row, Tap, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { colors, radius, space, tint } from '../../../theme/theme';
+import { colors, radius, space } from '../../../theme/theme';
 import AwardPoster from '../../sharing/components/AwardPoster';
 import { usePosterShare } from '../../sharing/usePosterShare';
 import { sortByPrestige } from '../sortAwards';
@@ -78,7 +78,7 @@ const CelebrationModal = ({ awards, onDismiss }) => {
 };
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: tint(colors.ground, 0.95) },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.ground },
   column: { width: '100%', maxWidth: 374, flexShrink: 1, gap: space.lg, padding: space.lg },
   scroll: { flexGrow: 0 },
   content: { gap: space.lg },

@@ -1,5 +1,6 @@
 import { MEASURES, acceptsSport, achievementCriteriaSchema, describeRequirement } from '@pinnie/rules/awards';
 import { check } from '@pinnie/rules/validation';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePreview } from '../../../api';
@@ -26,6 +27,12 @@ const CriteriaFields = ({ form }) => {
   const measureOptions = Object.keys(MEASURES).map(value => ({ value, label: t(`awards.measures.${value}`) }));
   const sportOptions = sports.all.map(({ key, name, icon }) => ({ value: key, label: name, icon }));
   const statOptions = sports.get(values.sport).stats.map(({ key, name }) => ({ value: key, label: name }));
+  const isStatOfOtherSport = Boolean(values.stat) && !statOptions.some(option => option.value === values.stat);
+  const { setValue } = form;
+
+  useEffect(() => {
+    if (isStatOfOtherSport) setValue('stat', null);
+  }, [isStatOfOtherSport, setValue]);
 
   return (
     <>
