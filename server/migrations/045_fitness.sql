@@ -19,6 +19,7 @@ create table fitness_classes (
 );
 create index on fitness_classes (school_id, starts_at, id);
 create index on fitness_classes (series_id) where series_id is not null;
+create index fitness_classes_cancelled on fitness_classes (school_id, ends_at) where status = 'cancelled';
 create index on fitness_classes (starts_at) where status = 'scheduled' and not start_announced;
 
 -- A booking keeps its state while its class is cancelled, so that the class can be restored.

@@ -1,6 +1,8 @@
 import { PINNIE_COLORS } from '../teams/index.js';
 import { choice, instant, line, paragraph, record, whole } from '../validation/index.js';
 
+/** The states of a user who is in the club, as opposed to `requested`. */
+export const MEMBER_STATES = ['member', 'officer'];
 export const MAX_UPCOMING_EVENTS = 50;
 
 export const clubSchema = record({

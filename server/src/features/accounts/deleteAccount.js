@@ -20,6 +20,10 @@ function scrubStoredReplies(ctx, user) {
     )`.execute(ctx.db);
 }
 
+// A write whose URL contains a deleted user's id cannot take effect again, so its key is no longer needed.
+const deleteKeysForUserUrls = (ctx, userId) =>
+  ctx.db.deleteFrom('idempotencyKeys').where('request', 'like', containing(userId)).execute();
+
 const scrubScoreWrites = (ctx, userId) =>
   sql`
     update score_writes set change = jsonb_set(
@@ -51,6 +55,7 @@ export async function deleteAccount(ctx) {
     .executeTakeFirstOrThrow(() => noSession());
 
   await ctx.announce('deletingAccount', { userId: user.id });
+  await deleteKeysForUserUrls(ctx, user.id);
   await scrubStoredReplies(ctx, user);
   await scrubScoreWrites(ctx, user.id);
   await scrubLinks(ctx, user.id);

@@ -1,7 +1,8 @@
+import { MEMBER_STATES } from '@pinnie/rules/clubs';
 import { fold } from '@pinnie/rules/text';
 import { logChange } from '../changeLog/logChange.js';
 import { notifyAboutClub, publishClubChange } from './notices.js';
-import { MEMBER_STATES, listUserIds, loadClub, lockClub } from './queries.js';
+import { listUserIds, loadClub, lockClub } from './queries.js';
 
 /** Records `clubs.log.<action>` if the caller is an admin. An officer's actions are not staff actions. */
 export async function logClubChange(ctx, action, club, { subjectId, title } = {}) {

@@ -1,11 +1,11 @@
-import { MAX_UPCOMING_EVENTS } from '@pinnie/rules/clubs';
+import { MAX_UPCOMING_EVENTS, MEMBER_STATES } from '@pinnie/rules/clubs';
 import { againstRule, firstOr404 } from '../../platform/errors.js';
 import { formatSession } from '../fitness/notices.js';
 import { slotColumns } from '../games/slots.js';
 import { notify } from '../notices/notify.js';
 import { logClubChange } from './clubs.js';
 import { publishClubChange } from './notices.js';
-import { MEMBER_STATES, assertCanManage, listUpcomingEvents, listUserIds, lockClub } from './queries.js';
+import { assertCanManage, listUpcomingEvents, listUserIds, lockClub } from './queries.js';
 
 const NOTICE_KINDS = { eventPosted: 'club', eventMoved: 'club', eventCancelled: 'cancellation' };
 

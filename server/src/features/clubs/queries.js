@@ -1,11 +1,10 @@
+import { MEMBER_STATES } from '@pinnie/rules/clubs';
 import { fold } from '@pinnie/rules/text';
 import { sql } from 'kysely';
 import { anyOf, containing } from '../../platform/database.js';
 import { firstOr404, notAllowed } from '../../platform/errors.js';
 import { page } from '../../platform/paging.js';
 import { playerColumns } from '../accounts/replies.js';
-
-export const MEMBER_STATES = ['member', 'officer'];
 
 const selectClubs = ctx =>
   ctx.db

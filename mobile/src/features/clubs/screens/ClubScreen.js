@@ -1,3 +1,4 @@
+import { MEMBER_STATES } from '@pinnie/rules/clubs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsAdmin, useMe } from '../../../api';
@@ -11,6 +12,8 @@ import ClubSheet from '../components/ClubSheet';
 import MembershipBadge from '../components/MembershipBadge';
 import MembershipButton from '../components/MembershipButton';
 
+const isMember = club => MEMBER_STATES.includes(club.myState);
+
 const ClubHero = ({ club, onEdit }) => {
   const { t } = useTranslation();
   const me = useMe();
@@ -22,14 +25,20 @@ const ClubHero = ({ club, onEdit }) => {
       <WaitingBadge record={getClubRecord(club.id)} />
     </>
   );
-  const actions = (
-    <>
-      <MembershipButton club={club} />
-      {isAdmin && <Button kind="secondary" icon="pencil" label={t('clubs.editClub')} onPress={onEdit} />}
-    </>
-  );
+  const editButton = <Button kind="secondary" icon="pencil" label={t('clubs.editClub')} onPress={onEdit} />;
+  const actions = isAdmin ? editButton : !isMember(club) && <MembershipButton club={club} />;
   const subtitle = t('clubs.memberCount', { count: club.memberCount });
   return <CrestHero name={club.name} color={club.color} subtitle={subtitle} badges={badges} actions={actions} />;
+};
+
+const ClubSide = ({ club }) => {
+  const isAdmin = useIsAdmin();
+  return (
+    <>
+      <ClubMembers club={club} />
+      {(isAdmin || isMember(club)) && <MembershipButton club={club} />}
+    </>
+  );
 };
 
 const ClubScreen = ({ route }) => {
@@ -42,7 +51,7 @@ const ClubScreen = ({ route }) => {
     <Screen title={read.data?.name ?? t('clubs.club')} hero={hero}>
       <Loaded read={read}>
         {club => (
-          <Columns side={<ClubMembers club={club} />} sideWidth={360}>
+          <Columns side={<ClubSide club={club} />} sideWidth={360}>
             {Boolean(club.description) && (
               <Section title={t('clubs.about')}>
                 <Card>
