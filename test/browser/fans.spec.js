@@ -41,6 +41,22 @@ test('a cancellation replaces the next game on an open Play tab', async ({ campu
   await campus.admin.patch(`/games/${game.id}`, { status: 'cancelled', reason: 'The gym is flooded' });
   await expect(link(page, 'Basketball is cancelled')).toContainText('The gym is flooded');
   await see(page, 'No games coming up');
+  await review(page, 'play-cancelled');
+});
+
+test('the game and league schedule are readable offline without having been opened', async ({ campus, open }) => {
+  const { league, home, game } = await campus.matchup();
+  const page = await open(home.captain, '/play');
+  const getFetchedUrls = () => page.evaluate(() => performance.getEntriesByType('resource').map(entry => entry.name));
+  for (const pattern of [`/games/${game.id}$`, `/leagues/${league.id}$`, `divisionId=${league.divisionId}`])
+    await expect.poll(getFetchedUrls).toContainEqual(expect.stringMatching(pattern));
+  await page.route('**/api/**', route => route.abort());
+
+  await link(page, 'Brick Layers').click();
+  await link(page, 'Standings and schedule').click();
+  await openTab(page, 'Schedule');
+  await see(page, 'Offline – showing saved data');
+  await expect(link(page, 'Court 1 Net Gains Brick Layers')).toBeVisible();
 });
 
 test('a vote from Play decides the player of the game', async ({ server, campus, open }) => {

@@ -15,7 +15,7 @@ async function addPicks(ctx, { random, maya }, fans, games) {
   const picks = games.flatMap(game => {
     const homeProbability = game.homeScore > game.awayScore ? 0.66 : 0.25 + random.next() * 0.35;
     // Maya's upcoming picks are left for whoever tries the demo.
-    const pickers = fans.filter(fan => (fan === maya ? game.startsAt < ctx.now : true) && random.chance(0.7));
+    const pickers = fans.filter(fan => (fan !== maya || game.startsAt < ctx.now) && random.chance(0.7));
     return pickers.map(fan => ({
       schoolId: ctx.schoolId,
       leagueId: game.leagueId,
@@ -56,6 +56,9 @@ async function addVotes(ctx, { random, maya }, games) {
       }),
     )
     .filter(vote => vote.voterId !== vote.nomineeId && vote.voterId !== maya.id && random.chance(0.7));
+  // The poll of Maya's latest game stays open, as if its score had been entered four hours ago.
+  const mayaGameIds = players.filter(player => player.userId === maya.id).map(player => player.gameId);
+  polls.findLast(poll => mayaGameIds.includes(poll.gameId)).closesAt = addMinutes(ctx.now, POLL_MINUTES - 4 * 60);
   await insertMany(ctx.db, 'gamePolls', polls, sql`on conflict do nothing`);
   await insertMany(ctx.db, 'gameVotes', votes);
   await countClosedPolls(ctx, { quiet: true });

@@ -5,7 +5,11 @@ export default {
     afternoon: 'Afternoon, {{name}}',
     evening: 'Evening, {{name}}',
   },
-  calledOff: { cancelled: '{{name}} is cancelled', postponed: '{{name}} is postponed' },
+  calledOff: {
+    cancelled: '{{name}} is cancelled',
+    postponed: '{{name}} is postponed',
+    forfeit: '{{name}} is off: decided by forfeit',
+  },
   moreCalledOff_one: '1 more is called off',
   moreCalledOff_other: '{{count}} more are called off',
   noTeams: 'No teams yet – browse leagues',

@@ -5,7 +5,11 @@ export default {
     afternoon: 'Buenas tardes, {{name}}',
     evening: 'Buenas noches, {{name}}',
   },
-  calledOff: { cancelled: 'Se canceló: {{name}}', postponed: 'Se aplazó: {{name}}' },
+  calledOff: {
+    cancelled: 'Se canceló: {{name}}',
+    postponed: 'Se aplazó: {{name}}',
+    forfeit: 'No se juega por incomparecencia: {{name}}',
+  },
   moreCalledOff_one: 'Hay 1 suspendido más',
   moreCalledOff_other: 'Hay {{count}} suspendidos más',
   noTeams: 'Aún no tienes equipo – explora las ligas',

@@ -51,3 +51,10 @@ test('a cancelled class is listed only for those who booked it', async () => {
   assert.deepEqual(getIds((await student.get('/me/play')).cancelledClasses), [yoga.id]);
   assert.deepEqual((await campus.admin.get('/me/play')).cancelledClasses, []);
 });
+
+test('a game forfeited before its start is listed as called off', async () => {
+  const campus = await server.campus();
+  const { home, game } = await campus.matchup();
+  await campus.admin.patch(`/games/${game.id}`, { status: 'forfeit', forfeitedBy: 'away' });
+  assert.deepEqual(getIds((await home.captain.get('/me/play')).calledOffGames), [game.id]);
+});

@@ -24,9 +24,9 @@ const PLAY_SQL = `
   ), my_games as (
     select g.*
     from my_teams, lateral (
-      select * from games where home_team_id = team_id and starts_at > $3::timestamptz - interval '3 days'
+      select * from games where home_team_id = team_id and starts_at > $3::timestamptz - interval '7 days'
       union all
-      select * from games where away_team_id = team_id and starts_at > $3::timestamptz - interval '3 days'
+      select * from games where away_team_id = team_id and starts_at > $3::timestamptz - interval '7 days'
     ) g
     where league_status <> 'draft'
   ), listed_games as (
@@ -36,7 +36,9 @@ const PLAY_SQL = `
       order by starts_at limit ${UPCOMING_LIMIT}
     ) union all (
       select * from my_games
-      where status = 'postponed' or (status = 'cancelled' and ends_at > $3 - interval '3 hours')
+      where (status = 'postponed' and ends_at > $3 - interval '3 days')
+        or (status = 'cancelled' and ends_at > $3 - interval '3 hours')
+        or (status = 'forfeit' and starts_at between $3 and $3 + interval '7 days')
       order by ends_at < $3, starts_at limit ${CALLED_OFF_LIMIT}
     ) union all (
       select * from my_games g
@@ -78,7 +80,7 @@ export async function loadPlay(ctx) {
   return {
     teamIds,
     cancelledClasses,
-    calledOffGames: games.filter(isCalledOff),
+    calledOffGames: games.filter(game => isCalledOff(game) || game.status === 'forfeit'),
     upcomingGames: games.filter(game => game.status === 'scheduled' || game.status === 'in_progress'),
     unvotedGames: games.filter(game => game.status === 'final'),
   };

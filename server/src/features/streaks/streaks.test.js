@@ -46,3 +46,15 @@ test('a booked class counts once it has started', async () => {
   assert.equal(await loadCurrentStreak(player, '2030-09-03T07:00:00-04:00'), 0);
   assert.equal(await loadCurrentStreak(player, '2030-09-03T09:00:00-04:00'), 1);
 });
+
+test('a club event counts only for those who were members at its start', async () => {
+  const { campus, player } = await createSeason();
+  const club = await campus.admin.post('/clubs', { name: 'Climbing' });
+  for (const date of ['2030-09-03', '2030-09-10']) {
+    await campus.admin.post(`/clubs/${club.id}/events`, { title: 'Practice', startsAt: `${date}T18:00:00-04:00` });
+  }
+  server.clock.set('2030-09-05T12:00:00-04:00');
+  await player.post(`/clubs/${club.id}/requests`);
+  await campus.admin.put(`/clubs/${club.id}/members/${player.id}`, { state: 'member' });
+  assert.equal(await loadCurrentStreak(player, '2030-09-11T12:00:00-04:00'), 1);
+});

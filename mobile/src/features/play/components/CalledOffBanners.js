@@ -9,7 +9,7 @@ import { STATUS_TONES } from '../../games/components/GameStatusBadge';
 import { useSports } from '../../sports/sportsApi';
 
 const COLLAPSED_COUNT = 3;
-const STATUS_ICONS = { cancelled: 'calendar-remove', postponed: 'calendar-clock' };
+const STATUS_ICONS = { cancelled: 'calendar-remove', postponed: 'calendar-clock', forfeit: 'flag-variant' };
 
 /** One banner for each called-off game or class of the user. Future events come first. */
 const CalledOffBanners = ({ play }) => {

@@ -29,6 +29,7 @@ const PlayScreen = () => {
   const me = useMe();
   const read = usePlay();
   const play = read.data;
+  const hasNoTeams = play?.teamIds.length === 0;
   const greeting = selectGreeting(play?.upcomingGames[0], useNow(), me.school.timezone);
   const [firstName] = me.displayName.split(' ');
 
@@ -52,16 +53,17 @@ const PlayScreen = () => {
       {play && <CalledOffBanners play={play} />}
       <SuspensionBanner />
       <Columns side={sideColumn} sideWidth={SIDE_WIDTH}>
+        {hasNoTeams && <MyInvitations />}
         <Loaded read={read} skeleton={<Skeleton count={1} height={232} />}>
           {() => <NextGame play={play} />}
         </Loaded>
         <WaiverBanner />
-        <MyInvitations />
+        {!hasNoTeams && <MyInvitations />}
         {play && <VoteBanners games={play.unvotedGames} />}
         <LiveNow excludedGameId={play?.upcomingGames[0]?.id} />
         {!isWide && <CampusLinks />}
         {play && <UpcomingGames play={play} />}
-        {play?.teamIds.length === 0 && <OpenLeagues />}
+        {hasNoTeams && <OpenLeagues />}
       </Columns>
     </Screen>
   );
