@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useIsAdmin } from '../../../api';
-import { Button, Columns, EmptyState, Loaded, Screen } from '../../../components';
+import { Button, EmptyState, Grid, Loaded, Screen, Stack } from '../../../components';
 import FreeAgentList from '../components/FreeAgentList';
 import ListingCard from '../components/ListingCard';
 import MyInvitations from '../components/MyInvitations';
 import RecruitingTeams from '../components/RecruitingTeams';
 import { useRecruitingSummary } from '../recruitingApi';
 
-const SIDE_WIDTH = 420;
+const MIN_COLUMN_WIDTH = 470;
 
 const FreeAgentsContent = ({ summary: { league, myTeam, myListing, isRosterOpen } }) => {
   const { t } = useTranslation();
@@ -29,18 +29,13 @@ const FreeAgentsContent = ({ summary: { league, myTeam, myListing, isRosterOpen 
     return <EmptyState icon="check" tone="win" title={t('recruiting.onTeam', { team: myTeam.name })} action={action} />;
   }
   return (
-    <Columns
-      sideFirst
-      sideWidth={SIDE_WIDTH}
-      side={
-        <>
-          <MyInvitations />
-          <ListingCard league={league} savedListing={myListing} />
-        </>
-      }
-    >
+    <Grid min={MIN_COLUMN_WIDTH} gap="xl">
+      <Stack gap="lg">
+        <MyInvitations />
+        <ListingCard league={league} savedListing={myListing} />
+      </Stack>
       <RecruitingTeams leagueId={league.id} />
-    </Columns>
+    </Grid>
   );
 };
 
