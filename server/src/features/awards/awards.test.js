@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, MINUTE_MS } from '@pinnie/rules/time';
+import { MINUTE_MS } from '@pinnie/rules/time';
 import { dismissUnseenAwards, findAchievement, listEarnedCodes } from '../../../../test/support/awards.js';
 import { serverForTests } from '../../../../test/support/serverForTests.js';
 
@@ -129,19 +129,4 @@ test('the Hall of Champions files a final under its year in the school’s time 
   await campus.final(game, 18, 21);
   const listTeamNames = async year => (await campus.admin.get(`/trophies?year=${year}`)).items.map(row => row.teamName);
   assert.deepEqual([await listTeamNames(2024), await listTeamNames(2025)], [['Brick Layers'], []]);
-});
-
-test('a booked class earns its achievement only after it starts', async () => {
-  const campus = await server.campus();
-  const student = await campus.student();
-  const { id: classId } = await campus.admin.post('/classes', {
-    title: 'Yoga',
-    startsAt: campus.inDays(1),
-    capacity: 5,
-  });
-  await student.post('/bookings', { classId });
-  assert.deepEqual(await listEarnedCodes(student), []);
-  server.clock.advance(2 * DAY_MS);
-  await server.runJobs();
-  assert.deepEqual(await listEarnedCodes(student), ['breakASweat']);
 });

@@ -72,7 +72,7 @@ function listUpdates(ctx, storedAwards, computedByKey) {
 
 /**
  * Makes `storedAwards` equal to `computedAwards`, except that it keeps those that fail `isRevocable`.
- * With `quiet`, new awards send no notice and reach no feed; by default they are then not celebrated either.
+ * With `quiet`, new awards send no notice; by default they are then not celebrated either.
  */
 export async function syncAwards(ctx, storedAwards, computedAwards, options) {
   const { quiet = false, shouldCelebrate = !quiet, isRevocable = () => true } = options;

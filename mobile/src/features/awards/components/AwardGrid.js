@@ -1,6 +1,8 @@
 import { Grid } from '../../../components';
-import { useLayout } from '../../../theme/useLayout';
 
-const AwardGrid = ({ children }) => <Grid min={useLayout().isWide ? 170 : 150}>{children}</Grid>;
+// Two tiles fit side by side on a 360 px phone.
+const MIN_TILE_WIDTH = 150;
+
+const AwardGrid = ({ children }) => <Grid min={MIN_TILE_WIDTH}>{children}</Grid>;
 
 export default AwardGrid;

@@ -42,6 +42,7 @@ const GameLog = ({ userId, sport, season }) => {
   const format = useFormat();
   const list = useGameLog(userId, { sport: sport.key, season });
   const weights = sport.stats.map(stat => `${stat.name}\u00a0${format.signed(stat.fantasy)}`).join(' · ');
+  const statsWithColumns = useHasWideColumn() ? sport.stats : [];
   const columns = [
     { key: 'opponent', title: t('cards.columns.opponent'), render: game => <OpponentCell game={game} sport={sport} /> },
     {
@@ -51,12 +52,11 @@ const GameLog = ({ userId, sport, season }) => {
       align: 'right',
       render: game => <GameResult line={game} />,
     },
-    ...sport.stats.map(stat => ({
+    ...statsWithColumns.map(stat => ({
       key: `stat:${stat.key}`,
       title: stat.short,
       flex: 0.2,
       align: 'right',
-      wideOnly: true,
       render: game => game.countedValues[stat.key] ?? 0,
     })),
     {

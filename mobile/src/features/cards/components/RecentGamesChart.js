@@ -10,12 +10,13 @@ const FORM_GAME_COUNT = 5;
 
 /** One bar for each of `games`, oldest first, labeled with the opponent's initials. */
 const RecentGamesChart = ({ sport, games, metricKey, children }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isWide = useHasWideColumn();
   const bars = (isWide ? games : games.slice(-PHONE_GAME_COUNT)).map(game => ({
     key: game.gameId,
     label: game.opponentName ? initialsOf(game.opponentName) : '–',
     value: getLineValue(game, metricKey),
+    text: getLineValue(game, metricKey).toLocaleString(i18n.language),
   }));
   return (
     <Card>
