@@ -26,7 +26,7 @@ const SheetFrame = ({ title, onClose, footer, width = 520, overlay, children }) 
             </Text>
             <IconButton icon="close" label={t('common.close')} tone="muted" onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
           {footer && (
