@@ -8,9 +8,25 @@ import { renderLoginPage } from './identityProviderPage.js';
 const TTL_SECONDS = 600;
 const LOGIN_PATH = '/login/';
 
+/** Stores one oidc-provider model. The library's default adapter does the same, but prints a warning on every start. */
+function createMemoryAdapter() {
+  const payloads = new Map();
+  return {
+    upsert: async (id, payload) => payloads.set(id, payload),
+    find: async id => payloads.get(id),
+    findByUid: async uid => [...payloads.values()].find(payload => payload.uid === uid),
+    consume: async id => Object.assign(payloads.get(id), { consumed: true }),
+    destroy: async id => payloads.delete(id),
+    async revokeByGrantId(grantId) {
+      for (const [id, payload] of payloads) if (payload.grantId === grantId) payloads.delete(id);
+    },
+  };
+}
+
 function createProvider({ issuer, clientId, clientSecret }, { redirectUri, accounts }) {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return new Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: clientId,

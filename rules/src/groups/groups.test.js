@@ -84,6 +84,15 @@ test('a table with two name columns is rejected', () => {
   assert.equal(parseCells(['Name', 'Chapter'], ['Ana', 'Alpha']).problem.key, 'rules.groups.ambiguousHeader');
 });
 
+test('a row of punctuation only is skipped', () => {
+  assert.equal(parseCells(['Name'], ['-----'], ['Alpha']).rows.length, 1);
+});
+
+test('names that differ only in typographic punctuation are duplicates', () => {
+  const { rows } = parseCells(['Name'], ["O'Brien-Lee House"], ['O’Brien–Lee House']);
+  assert.equal(rows[1].problem.key, 'rules.groups.duplicateName');
+});
+
 test('each invalid row names its cause', () => {
   const { rows } = parseCells(
     ['Name', 'Type', 'Color'],

@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import { fold } from '../text/index.js';
 import { phrase } from '../validation/index.js';
+import { getGroupNameKey } from './names.js';
 import { MAX_NAME_LENGTH } from './schemas.js';
 
 const MAX_HEADER_INDEX = 20;
@@ -34,6 +35,7 @@ const COLOR_PATTERNS = {
 };
 
 const normalizeLabel = cell => fold(cell.replace(/[_:*.-]/g, ' '));
+const hasText = ({ cells }) => /[\p{L}\p{N}]/u.test(cells.join(''));
 const matchLabel = (patterns, cell) => findKey(patterns, pattern => pattern.test(normalizeLabel(cell)));
 
 /** Returns the row that names the most known columns, as `{ line, columns }`. Title rows may precede it. */
@@ -73,14 +75,14 @@ export function parseGroupTable(tableRows) {
 
   const isRepeatedHeader = ({ cells }) => matchLabel(COLUMN_PATTERNS, cells[header.columns.name] ?? '') === 'name';
   const rows = tableRows
-    .filter(row => row.line > header.line && !isRepeatedHeader(row))
+    .filter(row => row.line > header.line && hasText(row) && !isRepeatedHeader(row))
     .map(row => parseRow(row, header.columns));
 
   const firstLineByName = new Map();
   for (const row of rows.filter(({ name }) => name)) {
-    const firstLine = firstLineByName.get(fold(row.name));
+    const firstLine = firstLineByName.get(getGroupNameKey(row.name));
     if (firstLine) row.problem ??= phrase('groups.duplicateName', { line: firstLine });
-    else firstLineByName.set(fold(row.name), row.line);
+    else firstLineByName.set(getGroupNameKey(row.name), row.line);
   }
   return { rows };
 }

@@ -1,5 +1,4 @@
-import { MAX_GROUPS } from '@pinnie/rules/groups';
-import { fold } from '@pinnie/rules/text';
+import { MAX_GROUPS, getGroupNameKey } from '@pinnie/rules/groups';
 import { sql } from 'kysely';
 import { lock, rowsOf } from '../../platform/database.js';
 import { againstRule, firstOr404 } from '../../platform/errors.js';
@@ -26,7 +25,7 @@ export function assertGroupCount(count) {
 }
 
 function assertNameAvailable(groups, { id, name }) {
-  const holder = groups.find(group => group.id !== id && fold(group.name) === fold(name));
+  const holder = groups.find(group => group.id !== id && getGroupNameKey(group.name) === getGroupNameKey(name));
   if (holder) throw againstRule(holder.isArchived ? 'groups.nameArchived' : 'groups.nameTaken', { field: 'name' });
 }
 

@@ -1,6 +1,5 @@
-import { parseGroupTable } from '@pinnie/rules/groups';
+import { getGroupNameKey, parseGroupTable } from '@pinnie/rules/groups';
 import { PINNIE_COLORS } from '@pinnie/rules/teams';
-import { fold } from '@pinnie/rules/text';
 import pick from 'lodash/pick.js';
 import { insertMany, updateMany } from '../../platform/database.js';
 import { badInput } from '../../platform/errors.js';
@@ -16,10 +15,10 @@ export async function planImport(ctx, file) {
   assertGroupCount(rows.length);
 
   const groups = await lockGroups(ctx);
-  const groupsByName = new Map(groups.map(group => [fold(group.name), group]));
+  const groupsByName = new Map(groups.map(group => [getGroupNameKey(group.name), group]));
   const items = rows.map((row, index) => {
     if (row.problem) return { ...row, action: 'invalid', problem: ctx.t(row.problem.key, row.problem.values) };
-    const existing = groupsByName.get(fold(row.name));
+    const existing = groupsByName.get(getGroupNameKey(row.name));
     const kind = row.kind ?? existing?.kind ?? 'other';
     const color = row.color ?? existing?.color ?? PINNIE_COLORS[index % PINNIE_COLORS.length];
     if (!existing) return { ...row, kind, color, action: 'create' };
