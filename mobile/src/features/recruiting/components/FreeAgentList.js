@@ -22,6 +22,7 @@ const AgentTable = ({ agents, team }) => {
     { key: 'name', title: t('teams.columns.player'), flex: 2, render: renderName, sortBy: agent => agent.displayName },
     {
       key: 'experience',
+      width: 112,
       title: t('recruiting.experience'),
       render: agent => t(`recruiting.levels.${agent.experience}`),
       sortBy: agent => EXPERIENCE_LEVELS.indexOf(agent.experience),

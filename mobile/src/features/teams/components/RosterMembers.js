@@ -8,7 +8,9 @@ import { useTeamRole } from '../teamsApi';
 import MemberWaitingBadge from './MemberWaitingBadge';
 import PlayerCell from './PlayerCell';
 
-const NARROW_COLUMN = { width: 88, align: 'right' };
+// In a narrower window, the rail and the side column leave no room for names beside the number columns.
+const TABLE_MIN_WINDOW_WIDTH = 1360;
+const NARROW_COLUMN = { width: 80, align: 'right' };
 
 const getPointsPerGame = member => (member.gameCount ? member.points / member.gameCount : 0);
 
@@ -85,7 +87,7 @@ const MemberList = ({ team, members, renderAction }) => {
 const RosterMembers = ({ team, onManage }) => {
   const { t } = useTranslation();
   const { isAdmin, canManage } = useTeamRole(team);
-  const Members = useLayout().isWide ? MemberTable : MemberList;
+  const Members = useLayout().width >= TABLE_MIN_WINDOW_WIDTH ? MemberTable : MemberList;
   const members = sortBy(team.members, member => !member.isCaptain);
 
   function renderAction(member) {
