@@ -2,6 +2,7 @@ import { countRounds, rankCandidates } from '@pinnie/rules/playoffs';
 import { addDays, dayOf, weekdayOf } from '@pinnie/rules/time';
 import { publishBracket } from '../../../server/src/features/playoffs/publishBracket.js';
 import { loadBrackets, loadCandidates } from '../../../server/src/features/playoffs/queries.js';
+import { updateMany } from '../../../server/src/platform/database.js';
 import { playGames } from '../results.js';
 
 /** Publishes the league's bracket for the week after its last game, widened if `mayaWins` needs her team in it. */
@@ -10,7 +11,6 @@ async function seedBracket(ctx, league) {
   const { qualified } = rankCandidates(await loadCandidates(ctx, league.id), league);
   const mayaSeed = plan.mayaWins ? qualified.findIndex(team => team.id === league.teams[0].id) + 1 : 0;
   const seeds = qualified.slice(0, Math.max(plan.bracketSize, mayaSeed));
-  await ctx.db.updateTable('leagues').set({ playoffTeams: seeds.length }).where('id', '=', league.id).execute();
 
   const firstDate = addDays(dayOf(league.games.at(-1).startsAt, ctx.school.timezone), 7);
   const request = {
@@ -24,7 +24,10 @@ async function seedBracket(ctx, league) {
     venues: plan.venues,
     oneRoundPerDay: true,
   };
-  return publishBracket(ctx, league.id, request, { quiet: true });
+  const bracket = await publishBracket(ctx, league.id, request, { quiet: true });
+  const lastDate = dayOf(bracket.games.at(-1).startsAt, ctx.school.timezone);
+  await updateMany(ctx.db, 'leagues', [{ id: league.id, playoffTeams: seeds.length, lastDate }]);
+  return bracket;
 }
 
 function chooseWinnerId(league, games) {

@@ -26,16 +26,20 @@ test('byes name their date when a week has several rounds', () => {
 });
 
 test('a team that is not in the schedule has no byes', () => {
-  assert.deepEqual(listByes('ABC', [createGame('2026-09-01', 'AB')]), [[]]);
+  assert.deepEqual(listByes('ABCD', [createGame('2026-09-01', 'AB'), createGame('2026-09-01', 'AC')]), [[]]);
+});
+
+test('an even division has no byes when a round spans two weeks', () => {
+  assert.deepEqual(listByes('ABCD', [createGame('2026-09-05', 'AB'), createGame('2026-09-06', 'CD')]), [[], []]);
 });
 
 test('a playoff week has no byes', () => {
   const games = [
     createGame('2026-09-01', 'AB'),
-    createGame('2026-09-01', 'CD'),
+    createGame('2026-09-01', 'BC'),
     createGame('2026-09-08', 'AC', { isPlayoff: true }),
   ];
-  assert.deepEqual(listByes('ABCD', games), [[], []]);
+  assert.deepEqual(listByes('ABC', games), [[], []]);
 });
 
 test('a copied league opens on the chosen date at the same local time', () => {

@@ -2,8 +2,10 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { weekStartOf } from '../time/index.js';
 
+const collectTeamIds = games => new Set(games.flatMap(game => [game.homeTeamId, game.awayTeamId]));
+
 function findIdleTeams(teams, games) {
-  const playingTeamIds = new Set(games.flatMap(game => [game.homeTeamId, game.awayTeamId]));
+  const playingTeamIds = collectTeamIds(games);
   return teams.filter(team => !playingTeamIds.has(team.id));
 }
 
@@ -19,17 +21,17 @@ function findByes(teams, weekGames) {
 
 /**
  * Groups a division's `games`, each with its local `date`, into weeks: `{ startDate, gameCount, byes }`.
- * A team has a bye in a regular-season week in which it has no game, or on a `date` on which it alone has none.
- * A team that is not in the schedule at all has no byes.
+ * If the schedule has an odd number of teams, each has a bye in a regular-season week in which it has no game, or on a
+ * `date` on which it alone has none.
  */
 export function listScheduleWeeks(teams, games) {
   const isRegular = game => !game.isPlayoff;
-  const unscheduledTeams = findIdleTeams(teams, games.filter(isRegular));
-  const scheduledTeams = teams.filter(team => !unscheduledTeams.includes(team));
+  const scheduledTeamIds = collectTeamIds(games.filter(isRegular));
+  const teamsWithByes = scheduledTeamIds.size % 2 === 1 ? teams.filter(team => scheduledTeamIds.has(team.id)) : [];
   const gamesByWeek = groupBy(sortBy(games, 'date'), game => weekStartOf(game.date));
   return Object.entries(gamesByWeek).map(([startDate, weekGames]) => ({
     startDate,
     gameCount: weekGames.length,
-    byes: findByes(scheduledTeams, weekGames.filter(isRegular)),
+    byes: findByes(teamsWithByes, weekGames.filter(isRegular)),
   }));
 }

@@ -16,6 +16,7 @@ const PAGE_SIZE = 30;
 
 /** Lists the games and byes of `weeks`, a page of games at a time. With `teamId`, only those of that team. */
 const WeekList = ({ divisionId, teamId, weeks }) => {
+  const { t } = useTranslation();
   const { zone } = useFormat();
   const from = dayBounds(weeks[0].startDate, zone).from.toISOString();
   const games = useGames({ divisionId, teamId, from, limit: PAGE_SIZE });
@@ -30,17 +31,13 @@ const WeekList = ({ divisionId, teamId, weeks }) => {
     }))
     .filter(week => week.games.length > 0 || week.byes.length > 0)
     .map(week => <ScheduleWeek key={week.startDate} week={week} />);
+  const emptyState = <EmptyState icon="calendar-blank" title={t('leagues.noGames')} body={t('leagues.noGamesBody')} />;
 
   return (
-    <PagedList list={games} empty={sections.length ? sections : <NoTeamGames />}>
+    <PagedList list={games} empty={sections.length ? sections : emptyState}>
       {() => sections}
     </PagedList>
   );
-};
-
-const NoTeamGames = () => {
-  const { t } = useTranslation();
-  return <EmptyState icon="calendar-blank" title={t('leagues.noGames')} body={t('leagues.noGamesBody')} />;
 };
 
 const FilteredSchedule = ({ league, division, weeks }) => {

@@ -1,14 +1,12 @@
-import { addDays, dayOf } from '@pinnie/rules/time';
-import groupBy from 'lodash/groupBy';
+import { addDays } from '@pinnie/rules/time';
 import { useTranslation } from 'react-i18next';
-import { Badge, Grid, Row, Section, Stack, Text } from '../../../components';
+import { Badge, Grid, Row, Section, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import GameCard from '../../games/components/GameCard';
 
 const ScheduleWeek = ({ week }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const gamesByDate = groupBy(week.games, game => dayOf(game.startsAt, format.zone));
   const describeBye = bye => (bye.date ? `${bye.name} (${format.date(bye.date)})` : bye.name);
   const dates = (
     <Text variant="caption" tone="muted">
@@ -18,18 +16,11 @@ const ScheduleWeek = ({ week }) => {
 
   return (
     <Section title={t('leagues.week', { number: week.number })} aside={dates}>
-      {Object.entries(gamesByDate).map(([date, games]) => (
-        <Stack key={date} gap="sm">
-          <Text variant="label" tone={date === format.today() ? 'accent' : 'muted'}>
-            {format.day(games[0].startsAt)}
-          </Text>
-          <Grid min={280}>
-            {games.map(game => (
-              <GameCard key={game.id} game={game} hideDay />
-            ))}
-          </Grid>
-        </Stack>
-      ))}
+      <Grid min={280}>
+        {week.games.map(game => (
+          <GameCard key={game.id} game={game} />
+        ))}
+      </Grid>
       {week.byes.length > 0 && (
         <Row>
           <Badge tone="info" label={t('leagues.bye')} />

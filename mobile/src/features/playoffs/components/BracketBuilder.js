@@ -73,6 +73,11 @@ const BracketBuilder = ({ league, divisions, seedingData }) => {
     );
   });
 
+  function setTiesSettled(isSettled) {
+    setSettledTeamIds(isSettled ? tiedTeamIds : []);
+    form.clearErrors('root');
+  }
+
   if (seeding.seeds.length < 2) {
     return (
       <>
@@ -89,11 +94,7 @@ const BracketBuilder = ({ league, divisions, seedingData }) => {
       <Columns side={<PlacementFields form={form} />} sideWidth={450}>
         <SeedList league={league} seeding={seeding} />
         {seeding.tiedTeams.length > 0 && (
-          <TieNotice
-            teams={seeding.tiedTeams}
-            isSettled={tiesSettled}
-            onChange={isSettled => setSettledTeamIds(isSettled ? tiedTeamIds : [])}
-          />
+          <TieNotice teams={seeding.tiedTeams} isSettled={tiesSettled} onChange={setTiesSettled} />
         )}
         <ExcludedTeams league={league} teams={seeding.excluded} />
       </Columns>

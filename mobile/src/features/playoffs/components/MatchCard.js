@@ -13,7 +13,7 @@ function getPlaceholderKey(match, side) {
 
 const EntrantLine = ({ match, side }) => {
   const { t } = useTranslation();
-  const { team } = match[side];
+  const { team, isDecided } = match[side];
   const { game } = match;
   const result = game && resultFor(game, side);
   const tone = team ? ({ win: 'accent', loss: 'muted' }[result] ?? 'text') : 'muted';
@@ -23,7 +23,7 @@ const EntrantLine = ({ match, side }) => {
       <Text variant="label" tone="muted" align="center" style={styles.seed}>
         {team?.seed}
       </Text>
-      {team && <Pinnie name={team.name} color={team.color} size={20} />}
+      {(team || !isDecided) && <Pinnie name={team?.name} color={team?.color} size={20} />}
       <Text variant={team ? 'strong' : 'body'} tone={tone} lines={1} grow>
         {team?.name ?? t(getPlaceholderKey(match, side))}
       </Text>

@@ -24,6 +24,7 @@ const StandingsTable = ({ league, division, rows }) => {
   const { fontScale } = useWindowDimensions();
   const hasAllColumns = useLayout().width >= ALL_COLUMNS_MIN_WIDTH;
   const lastQualifier = league.playoffTeams && rows.filter(row => !findExclusion(row, league))[league.playoffTeams - 1];
+  const hasRatings = rows.some(row => row.sportsmanshipAvg !== null);
   const recordWidth = Math.max(...rows.map(row => format.record(row).length)) * RECORD_CHARACTER_WIDTH;
   const createColumn = (key, width, getText, textProps) => ({
     key,
@@ -45,6 +46,7 @@ const StandingsTable = ({ league, division, rows }) => {
     hasAllColumns && createColumn('pointsAgainst', 56, row => row.pointsAgainst, { tone: 'muted' }),
     createColumn('differential', 34, row => format.signed(row.pointsFor - row.pointsAgainst), { tone: 'muted' }),
     hasAllColumns &&
+      hasRatings &&
       createColumn('sportsmanship', 104, row => format.number(row.sportsmanshipAvg, 2), { tone: 'muted' }),
     hasAllColumns && {
       key: 'form',
