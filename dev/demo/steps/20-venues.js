@@ -13,9 +13,9 @@ export default async function addVenues(campus) {
   const createHours = (fromTime, toTime, offset = 0) => [
     { weekdays: union(SCHOOL_NIGHTS, [getWeekday(offset)]), fromTime, toTime },
   ];
-  const breakStart = weekStartOf(addDays(today, 77));
+  const breakStart = weekStartOf(addDays(today, 91));
   const campusBreak = { firstDate: breakStart, lastDate: addDays(breakStart, 6), reason: 'Campus break' };
-  const careerFair = { firstDate: addDays(today, 19), lastDate: null, reason: 'Career fair' };
+  const careerFair = { firstDate: addDays(today, 84), lastDate: null, reason: 'Career fair' };
   const venues = [
     { name: 'Court 1', hours: createHours('18:00', '23:00'), closedDates: [careerFair, campusBreak] },
     { name: 'Court 2', hours: createHours('18:00', '23:00'), closedDates: [careerFair, campusBreak] },

@@ -112,3 +112,32 @@ test('a line is either a problem or has a valid start, whatever its date and tim
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test('a combined score follows the order of the team columns', () => {
+  const [{ result }] = parseRows([
+    ['Date', 'Time', 'Visitor', 'Home', 'Score'],
+    ['2/16', '7 pm', 'Air Ballers', 'Net Gains', '18-21'],
+  ]).lines;
+  assert.deepEqual([result.homeScore, result.awayScore], [21, 18]);
+});
+
+test('the zeros of a game whose status is scheduled are not a result', () => {
+  const [line] = parseRows([
+    [...HEADER, 'Score', 'Status'],
+    ['2/16', '7 pm', 'Net Gains', 'Air Ballers', '0-0', 'Scheduled'],
+  ]).lines;
+  assert.deepEqual([line.outcome, line.result], ['new', null]);
+});
+
+test('a placeholder is not a venue', () => {
+  for (const text of ['T.B.D.', 'n/a', '-', 'To be announced']) {
+    assert.equal(
+      parseRows([
+        [...HEADER, 'Venue'],
+        ['2/16', '7 pm', 'Net Gains', 'Air Ballers', text],
+      ]).lines[0].venue,
+      '',
+      text,
+    );
+  }
+});

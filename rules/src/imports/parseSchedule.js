@@ -3,10 +3,11 @@ import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
 import { venueKey } from '../games/index.js';
 import { findHeaderRow, guessColumns, listMissingFields } from './columns.js';
+import { extractFields, findSkipReason } from './extractFields.js';
 import { getNameKey, suggestTeamName } from './matchTeam.js';
 import { inferDateOrder, parseDate } from './parseDate.js';
 import { inferMeridiem } from './parseTime.js';
-import { extractFields, findSkipReason, readLine } from './readLine.js';
+import { readLine } from './readLine.js';
 
 const getSeason = ({ firstDate, lastDate }, today) => ({
   isKnown: Boolean(firstDate && lastDate),

@@ -1,53 +1,14 @@
 import { tidyVenue } from '../games/index.js';
-import { fold } from '../text/index.js';
 import { atLocal } from '../time/index.js';
 import { phrase } from '../validation/index.js';
-import { IMPORT_FIELDS } from './columns.js';
 import { getNameKey } from './matchTeam.js';
-import { needsMeridiem, parseTime, splitDateTime } from './parseTime.js';
+import { needsMeridiem, parseTime } from './parseTime.js';
 
-const MAX_CELL_LENGTH = 200;
 const MAX_VENUE_LENGTH = 80;
-const MATCHUP_SEPARATOR = / (vs?\.?|versus|contra|@|at|[-–]) /gi;
-const UTC_OFFSET = /^(\d\d:\d\d)(?::[\d.]+)? ?(Z|UTC|[+-]\d\d:?\d\d)$/;
-const SKIPPED_STATUS = /^(cancel|postpon|aplaz|pospu|rain)/;
-const PLAYOFF_STAGE = /^(playoff|eliminatoria)/;
+const UTC_OFFSET = /^(\d\d:\d\d)(?::[\d.]+)? ?(Z|UTC|[+-](?:0\d|1[0-4]):?[0-5]\d)$/;
 const BOTH_TEAMS = /^(both|ambos)$/;
 
 export const createProblem = (name, values) => phrase(`imports.problems.${name}`, values);
-
-/** Splits "Home vs Away" or "Away @ Home". A team's own name may contain a separator, so known names decide. */
-function splitMatchup(text, teamsByKey) {
-  const readings = [...text.matchAll(MATCHUP_SEPARATOR)].map(match => {
-    const sides = [text.slice(0, match.index), text.slice(match.index + match[0].length)];
-    return /^(@|at)$/i.test(match[1]) ? sides.reverse() : sides;
-  });
-  return readings.find(sides => sides.every(name => teamsByKey.has(getNameKey(name)))) ?? readings[0] ?? [text, ''];
-}
-
-/** Returns the text of each field of one line, with combined cells split into their fields. */
-export function extractFields(cells, columns, teamsByKey) {
-  const fields = Object.fromEntries(
-    IMPORT_FIELDS.map(field => [field, (cells[columns[field]] ?? '').slice(0, MAX_CELL_LENGTH)]),
-  );
-  const [date, timeInDate] = splitDateTime(fields.date);
-  const time = columns.time == null ? timeInDate : splitDateTime(fields.time)[1] || fields.time;
-  const [home, away] = fields.matchup ? splitMatchup(fields.matchup, teamsByKey) : [fields.home, fields.away];
-  const scores = fields.score
-    ? (fields.score.match(/^(\d+) ?[-–:] ?(\d+)$/)?.slice(1) ?? [fields.score, ''])
-    : [fields.homeScore, fields.awayScore];
-  const [homeScore, awayScore] = scores.map(score => score.replace(/^([-–—]|n\/?a)$/i, ''));
-  return { ...fields, date, time, home, away, homeScore, awayScore };
-}
-
-/** Returns why a line holds no game to import, or null if it holds one. */
-export function findSkipReason({ home, away, status, stage }, teamsByKey) {
-  const isBye = name => /^(bye|descanso)$/.test(fold(name)) && !teamsByKey.has(getNameKey(name));
-  if (!home && !away) return 'noTeams';
-  if (isBye(home) || isBye(away)) return 'bye';
-  if (SKIPPED_STATUS.test(fold(status))) return 'calledOff';
-  return PLAYOFF_STAGE.test(fold(stage)) ? 'playoff' : null;
-}
 
 function readTeam(fields, field, { teamsByKey, suggestName }) {
   const text = fields[field];

@@ -30,7 +30,7 @@ export default {
     result: 'Adds the result to a game that is already scheduled',
     excluded: 'Left out',
     bye: 'Skipped: a bye',
-    noTeams: 'Skipped: no teams on this line',
+    noTeams: 'Skipped: no game on this line',
     calledOff: 'Skipped: the game was called off',
     playoff: 'Skipped: playoff games come from the bracket',
     exists: 'Skipped: already in the schedule',

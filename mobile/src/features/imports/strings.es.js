@@ -40,7 +40,7 @@ export default {
     result: 'Agrega el resultado a un partido ya programado',
     excluded: 'Omitida',
     bye: 'Saltada: jornada de descanso',
-    noTeams: 'Saltada: la línea no tiene equipos',
+    noTeams: 'Saltada: la línea no tiene ningún partido',
     calledOff: 'Saltada: el partido se suspendió',
     playoff: 'Saltada: las eliminatorias salen del cuadro',
     exists: 'Saltada: ya está en el calendario',

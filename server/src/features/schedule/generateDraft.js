@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_EXTRA_WEEKS, createBoard, findPlacementProblem } from '@pinnie/rules/schedule';
 import { addDays } from '@pinnie/rules/time';
-import { transact, transactAtSchool } from '../../platform/transaction.js';
+import { perform, transact } from '../../platform/transaction.js';
 import { DRAFT_TOPIC } from './drafts.js';
 import { loadDraftContext } from './planningContext.js';
 import { runPlanner } from './runPlanner.js';
@@ -33,7 +33,8 @@ async function loadPlannerInput(ctx, { settings, games, seed }) {
 
 /** Runs the planner and stores its progress. The run is aborted once the draft is no longer generating. */
 async function planWithHeartbeat(parts, draft) {
-  const input = await transactAtSchool(parts, draft.schoolId, ctx => loadPlannerInput(ctx, draft));
+  const school = { id: draft.schoolId, timezone: draft.timezone };
+  const input = await perform(parts, { school }, ctx => loadPlannerInput(ctx, draft));
   const progress = new Float64Array(new SharedArrayBuffer(Float64Array.BYTES_PER_ELEMENT));
   const controller = new AbortController();
   const planning = runPlanner(parts, 'runDraftPlanner', { ...input, progress }, controller.signal);
@@ -45,7 +46,13 @@ async function planWithHeartbeat(parts, draft) {
 }
 
 export async function generateDraft(parts, { draftId }) {
-  const draft = await parts.db.selectFrom('scheduleDrafts').selectAll().where('id', '=', draftId).executeTakeFirst();
+  const draft = await parts.db
+    .selectFrom('scheduleDrafts as d')
+    .innerJoin('schools as s', 's.id', 'd.schoolId')
+    .selectAll('d')
+    .select('s.timezone')
+    .where('d.id', '=', draftId)
+    .executeTakeFirst();
   if (draft?.status !== 'generating') return;
   try {
     const { games, remedies } = await planWithHeartbeat(parts, draft);

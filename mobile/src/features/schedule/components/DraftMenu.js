@@ -8,7 +8,7 @@ import { useDraftWrites } from '../scheduleApi';
 
 const MenuRow = ({ icon, tone = 'muted', ...props }) => <ListRow start={<Icon name={icon} tone={tone} />} {...props} />;
 
-const DraftMenu = ({ editor: { draft, board }, title, onPlan, onAddGame, onFinish }) => {
+const DraftMenu = ({ editor: { draft, board }, title, onPlan, onAddGame, onShowPublished, onFinish }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { discardDraft } = useDraftWrites(draft);
@@ -36,6 +36,7 @@ const DraftMenu = ({ editor: { draft, board }, title, onPlan, onAddGame, onFinis
   return (
     <List>
       <MenuRow icon="tune-variant" title={t('schedule.changeSettings')} onPress={onPlan} />
+      <MenuRow icon="calendar-check" title={t('schedule.showPublished')} onPress={onShowPublished} />
       <MenuRow icon="plus" title={t('schedule.addGame')} onPress={onAddGame} />
       {!isWide && <MenuRow icon="file-upload-outline" title={t('schedule.import')} to="/admin/schedule/import" />}
       <MenuRow icon="printer-outline" title={t('schedule.printDraft')} onPress={printDraft} />

@@ -18,7 +18,7 @@ import SelectionBar from './SelectionBar';
 import UnplacedPanel from './UnplacedPanel';
 
 /** `onFinish` is called just before the draft is published, discarded or replaced. */
-const DraftView = ({ draft, context, onPlan, onAddGame, onFinish }) => {
+const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { generateDraft, publishDraft } = useDraftWrites(draft);
@@ -88,7 +88,7 @@ const DraftView = ({ draft, context, onPlan, onAddGame, onFinish }) => {
       {isWide && alerts}
       <FairnessPanel editor={editor} problems={problems} onShowDate={showDate} />
       <LeftOutPanel board={board} />
-      <DraftMenu editor={editor} title={scope} onPlan={onPlan} onAddGame={onAddGame} onFinish={onFinish} />
+      <DraftMenu editor={editor} title={scope} onPlan={onPlan} onFinish={onFinish} {...menuActions} />
     </>
   );
 

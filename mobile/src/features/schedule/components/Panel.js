@@ -20,9 +20,11 @@ const Panel = ({ title, children, ...props }) => (
 export const PanelRows = ({ rows }) => {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
+  // One more row takes no more room than the button would.
+  const shownRows = rows.length > shownCount + 1 ? rows.slice(0, shownCount) : rows;
   return (
     <Stack gap="xs">
-      {rows.slice(0, shownCount).map(({ key, title, subtitle, ...props }) => (
+      {shownRows.map(({ key, title, subtitle, ...props }) => (
         <Tap key={key} style={styles.row} {...props}>
           <Stack gap="none" grow>
             <Text variant="strong">{title}</Text>
@@ -33,7 +35,7 @@ export const PanelRows = ({ rows }) => {
           <Icon name="chevron-right" tone="muted" />
         </Tap>
       ))}
-      {rows.length > shownCount && (
+      {rows.length > shownRows.length && (
         <Button kind="quiet" label={t('common.showMore')} onPress={() => setShownCount(shownCount + ROW_COUNT_STEP)} />
       )}
     </Stack>

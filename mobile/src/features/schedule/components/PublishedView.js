@@ -3,7 +3,7 @@ import { day } from '@pinnie/rules/validation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, PagedList, Screen, Select, Stack, WaitingBadge } from '../../../components';
+import { Banner, Button, EmptyState, PagedList, Screen, Select, Stack, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
 import { sizes } from '../../../theme/theme';
@@ -15,8 +15,8 @@ import { DRAFT_RECORD, useUnfinishedLeagues } from '../scheduleApi';
 import PublishedDays from './PublishedDays';
 import WeekStepper from './WeekStepper';
 
-/** The builder without a draft: one week of the games that players already see. */
-const PublishedView = ({ onPlan, onAddGame }) => {
+/** One week of the games that players already see. */
+const PublishedView = ({ onPlan, onAddGame, onOpenDraft }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isWide } = useLayout();
@@ -53,6 +53,14 @@ const PublishedView = ({ onPlan, onAddGame }) => {
       }
       footer={!isWide && <Button icon="auto-fix" label={t('schedule.plan')} onPress={onPlan} />}
     >
+      {onOpenDraft && (
+        <Banner
+          icon="calendar-edit"
+          title={t('schedule.backToDraft')}
+          body={t('schedule.backToDraftBody')}
+          onPress={onOpenDraft}
+        />
+      )}
       <Stack style={isWide && styles.toolbar}>
         <WeekStepper
           title={t('schedule.dateRange', { first: format.shortDate(weekStart), last: format.shortDate(weekEnd) })}

@@ -5,11 +5,11 @@ import { Icon, Stack, Tap, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, space, tint } from '../../../theme/theme';
 import { formatMatchup, getTeamName, getVenueName } from '../../games/gameText';
-import { attachTeams, getSeriesColor } from '../labels';
+import { attachTeams, getDivisionLabel, getSeriesColor } from '../labels';
 
-export const TeamNames = ({ game, tone }) =>
+export const TeamNames = ({ game, tone, variant = 'label' }) =>
   SIDES.map(side => (
-    <Text key={side} variant="label" tone={tone} lines={1}>
+    <Text key={side} variant={variant} tone={tone} lines={1}>
       {getTeamName(game, side)}
     </Text>
   ));
@@ -35,6 +35,7 @@ const SlotCell = ({
   board,
   cell,
   hasProblem,
+  isRoomy,
   isSelected,
   isDragged,
   isTarget,
@@ -47,6 +48,8 @@ const SlotCell = ({
   const format = useFormat();
   const game = cell.game && attachTeams(board, cell.game);
   const marker = game && getMarker(game, hasProblem);
+  const division = board.divisionsById[game?.divisionId];
+  const divisionLabel = division && board.divisions.length > 1 ? getDivisionLabel(division, board.divisions) : null;
   const isBlank = !game && !cell.isFree;
   const showsRefusal = Boolean(refusal) && (isUnderPointer || cell.isFree);
   const content = game ? formatMatchup(game) : t(cell.isFree ? 'schedule.freeSlot' : 'schedule.noSlot');
@@ -54,6 +57,7 @@ const SlotCell = ({
     format.date(cell.startsAt),
     format.time(cell.startsAt),
     getVenueName(cell),
+    divisionLabel,
     marker && t(`schedule.markers.${marker.key}`),
     refusal,
   ];
@@ -88,8 +92,23 @@ const SlotCell = ({
         {!showsRefusal && game && (
           <>
             <Stack gap="none" grow>
-              <TeamNames game={game} tone={isSelected ? 'onAccent' : restingTone} />
+              <TeamNames
+                game={game}
+                variant={isRoomy ? 'strong' : 'label'}
+                tone={isSelected ? 'onAccent' : restingTone}
+              />
             </Stack>
+            {isRoomy && divisionLabel && (
+              <Text
+                variant="caption"
+                tone={isSelected ? 'onAccent' : 'muted'}
+                align="right"
+                lines={2}
+                style={styles.division}
+              >
+                {divisionLabel}
+              </Text>
+            )}
             {marker && <Icon name={marker.icon} size={14} tone={isSelected ? 'onAccent' : marker.tone} />}
           </>
         )}
@@ -107,6 +126,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, padding: 3 },
   cell: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, borderRadius: space.sm },
   game: { borderLeftWidth: 3 },
+  division: { maxWidth: '35%', paddingHorizontal: space.xs },
   free: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -13,6 +13,7 @@ import SlotCell, { TeamNames } from './SlotCell';
 
 const LABEL_WIDTH = 104;
 const ROW_HEIGHT = 64;
+const MAX_ROOMY_COLUMNS = 2;
 
 const WeekGrid = ({ week, editor, problems }) => {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ const WeekGrid = ({ week, editor, problems }) => {
         board={board}
         cell={cell}
         hasProblem={problemIds.has(cell.game?.id)}
+        isRoomy={week.dates.length <= MAX_ROOMY_COLUMNS}
         isSelected={isMoving && !drag}
         isDragged={isMoving && Boolean(drag)}
         isTarget={isTarget}

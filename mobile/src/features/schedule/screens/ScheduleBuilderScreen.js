@@ -14,6 +14,7 @@ const ScheduleBuilderScreen = () => {
   const { read, draft, context } = useDraft();
   const [leagueId, setLeagueId] = useParam('leagueId');
   const [openSheet, setOpenSheet] = useState(null);
+  const [hiddenDraftId, setHiddenDraftId] = useState(null);
   const closeSheet = () => {
     setOpenSheet(null);
     setLeagueId(null);
@@ -32,13 +33,25 @@ const ScheduleBuilderScreen = () => {
   const requestedLeagueId = isLeagueInDraft ? null : leagueId;
   const actions = { onPlan: () => setOpenSheet('setup'), onAddGame: () => setOpenSheet('addGame') };
 
+  function renderView() {
+    if (!draft) return <PublishedView {...actions} />;
+    if (draft.id === hiddenDraftId) return <PublishedView onOpenDraft={() => setHiddenDraftId(null)} {...actions} />;
+    if (draft.status !== 'ready') return <GeneratingView draft={draft} />;
+    return (
+      <DraftView
+        key={draft.id}
+        draft={draft}
+        context={context}
+        onFinish={closeSheet}
+        onShowPublished={() => setHiddenDraftId(draft.id)}
+        {...actions}
+      />
+    );
+  }
+
   return (
     <>
-      {!draft && <PublishedView {...actions} />}
-      {draft?.status === 'ready' && (
-        <DraftView key={draft.id} draft={draft} context={context} onFinish={closeSheet} {...actions} />
-      )}
-      {draft && draft.status !== 'ready' && <GeneratingView draft={draft} />}
+      {renderView()}
       {(openSheet === 'setup' || Boolean(requestedLeagueId)) && (
         <SetupSheet draft={draft} leagueId={requestedLeagueId} onClose={closeSheet} />
       )}
