@@ -8,5 +8,6 @@ export default {
   noneBody: 'Check the spelling, or ask your recreation office whether it uses Pinnie.',
   moveTitle: 'Move to {{school}}?',
   moveBody: 'You will leave your teams, clubs and bookings at {{school}}, and any staff role there.',
+  moved: 'You are now at {{school}}',
   move: 'Change school',
 };

@@ -8,5 +8,6 @@ export default {
   noneBody: 'Revisa cómo se escribe o pregunta en tu oficina de deportes si usa Pinnie.',
   moveTitle: '¿Cambiar a {{school}}?',
   moveBody: 'Dejarás tus equipos, clubes y reservas en {{school}}, y cualquier cargo que tengas allí.',
+  moved: 'Ahora estás en {{school}}',
   move: 'Cambiar de universidad',
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useRequest } from '../../../api';
-import { Button, EmptyState, List, PagedList, Screen, SearchField, confirm } from '../../../components';
+import { Button, EmptyState, List, PagedList, Screen, SearchField, confirm, toast } from '../../../components';
 import { useSignOut, useUserRequest } from '../../accounts/accountsApi';
 import ProveAddressSheet, { proofCodeRequest } from '../../accounts/components/ProveAddressSheet';
 import PendingInviteBanner from '../../teams/components/PendingInviteBanner';
@@ -14,9 +14,13 @@ const SchoolPickerScreen = () => {
   const [search, setSearch] = useState('');
   const [proving, setProving] = useState(null);
   const schools = useSchools(search);
-  const join = school => userRequest({ method: 'PATCH', url: '/me', data: { schoolId: school.id } });
 
-  async function choose(school) {
+  async function joinSchool(school) {
+    await userRequest({ method: 'PATCH', url: '/me', data: { schoolId: school.id } });
+    if (me.school) toast(t('schools.moved', { school: school.name }));
+  }
+
+  async function chooseSchool(school) {
     const question = me.school && {
       title: t('schools.moveTitle', { school: school.name }),
       body: t('schools.moveBody', { school: me.school.name }),
@@ -25,7 +29,7 @@ const SchoolPickerScreen = () => {
     };
     if (question && !(await confirm(question))) return;
     try {
-      await join(school);
+      await joinSchool(school);
     } catch (error) {
       if (error.code !== 'schools.proveAddress') throw error;
       await request(proofCodeRequest);
@@ -48,14 +52,14 @@ const SchoolPickerScreen = () => {
                 key={school.id}
                 school={school}
                 isCurrent={school.id === me.schoolId}
-                onPress={() => choose(school)}
+                onPress={() => chooseSchool(school)}
               />
             ))}
           </List>
         )}
       </PagedList>
       {!me.school && <Button kind="quiet" label={t('accounts.signOut')} onPress={signOut} />}
-      {proving && <ProveAddressSheet onProved={() => join(proving)} onClose={() => setProving(null)} />}
+      {proving && <ProveAddressSheet onProved={() => joinSchool(proving)} onClose={() => setProving(null)} />}
     </Screen>
   );
 };
