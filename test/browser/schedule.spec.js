@@ -100,3 +100,19 @@ test('an admin adds one game by hand', async ({ campus, open }) => {
   await see(page, 'Net Gains vs Air Ballers');
   await see(page, '7:00 PM · Court 3');
 });
+
+test('a move by tap that is made offline shows at once and is saved on reconnect', async ({ campus, open }) => {
+  await createTuesdayDraft(campus);
+  const page = await open(campus.admin, '/admin/schedule');
+  const [source, target] = [getCell(page, '6:00 PM, Court 1'), getCell(page, '7:00 PM, Court 2')];
+  const { homeTeam } = await readCellLabel(source);
+
+  await page.context().setOffline(true);
+  await source.click();
+  await target.click();
+  await expect(target).toContainText(homeTeam);
+
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await campus.admin.get('/schedule/draft')).draft.version).toBe(2);
+  await expect(target).toContainText(homeTeam);
+});

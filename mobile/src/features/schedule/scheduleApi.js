@@ -12,8 +12,10 @@ const getDraftUrl = draft => `/schedule/drafts/${draft.id}`;
 
 /** An edit applies only to the version that it was made on, so one that the read already shows is skipped. */
 function applyWaitingWrite(draft, { method, url, data, state }) {
-  if (!draft || url !== getDraftUrl(draft) || state === 'refused') return draft;
+  if (!draft || !url.startsWith(getDraftUrl(draft)) || state === 'refused') return draft;
   if (method === 'DELETE') return null;
+  // The server may still refuse to publish, so the draft stays until it has answered.
+  if (url.endsWith('/publish')) return state === 'sent' ? null : draft;
   return data.version === draft.version ? applyDraftEdit(draft, data) : draft;
 }
 

@@ -6,7 +6,7 @@ const isPending = write => write.state !== 'refused';
 
 export const getVenueRecord = venue => `venue:${venueKey(venue.name)}`;
 
-/** Reads `{ items: [{ id, name, hours, closedDates }] }`: every venue that staff set up or that a game names. */
+/** Reads `{ items: [{ id, name, hours, closedDates }] }`: every venue that staff set up or that a game or class names. */
 export const useVenues = () => useRead('/venues', { topics: ['venues'] });
 
 /** Returns `venues` with the outbox's waiting writes applied. */

@@ -43,16 +43,20 @@ async function loadLinks(ctx, divisionIds) {
   return rows.map(({ firstId, secondId }) => [firstId, secondId]);
 }
 
-const loadPublishedGames = (ctx, divisionIds, { from, to }) =>
-  ctx.db
+/** Loads every game of the divisions, and the games of the period that hold one of their venues, teams or players. */
+function loadPublishedGames(ctx, { divisionIds, venues, linkedTeamIds }, { from, to }) {
+  const teamIds = sql`any(${linkedTeamIds}::uuid[] || array(select id from teams where division_id = any(${divisionIds})))`;
+  const isRelated = sql`(venue_key = any(${venues.map(venueKey)}) or home_team_id = ${teamIds} or away_team_id = ${teamIds})`;
+  return ctx.db
     .selectFrom('games')
     .select(['id', 'divisionId', 'homeTeamId', 'awayTeamId', 'startsAt', 'endsAt', 'venue', 'status', 'isPlayoff'])
     .where('schoolId', '=', ctx.schoolId)
     .where('status', '!=', 'cancelled')
-    .where(eb => eb('divisionId', '=', anyOf(divisionIds)).or(eb.between('startsAt', from, to)))
+    .where(eb => eb('divisionId', '=', anyOf(divisionIds)).or(eb.between('startsAt', from, to).and(isRelated)))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();
+}
 
 function getExclusion({ withdrawnAt, memberCount, minRoster }) {
   if (withdrawnAt) return 'withdrawn';
@@ -113,13 +117,14 @@ export async function loadPlanningContext(ctx, settings) {
   const divisions = await loadDivisions(ctx, settings.divisionIds);
   const divisionIds = divisions.map(division => division.id);
   const linked = await loadLinks(ctx, divisionIds);
-  const publishedGames = await loadPublishedGames(ctx, divisionIds, period);
+  const linkedTeamIds = uniq(linked.flat());
+  const publishedGames = await loadPublishedGames(ctx, { divisionIds, venues: settings.venues, linkedTeamIds }, period);
   return {
     timezone,
     divisions,
     linked,
     publishedGames,
-    teams: await loadTeams(ctx, divisionIds, uniq([...linked.flat(), ...teamIdsOf(publishedGames)])),
+    teams: await loadTeams(ctx, divisionIds, [...linkedTeamIds, ...teamIdsOf(publishedGames)]),
     venues: await resolveVenues(ctx, settings.venues),
     reservations: await loadReservations(ctx, settings, period),
   };

@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { rowsOf } from '../../platform/database.js';
 
 export const MAX_VENUES = 500;
+const UPCOMING_CLASS_COUNT = 100;
 
 const createUnrestrictedVenue = name => ({ id: null, name: tidyVenue(name), hours: [], closedDates: [] });
 
@@ -31,10 +32,22 @@ const loadGameVenueNames = ctx =>
       select venue as name from used limit ${MAX_VENUES}`,
   );
 
-/** Lists the stored venues and those that only games name. The latter have a null `id`. */
+const loadClassVenueNames = ctx =>
+  ctx.db
+    .selectFrom('fitnessClasses')
+    .select('venue as name')
+    .where('schoolId', '=', ctx.schoolId)
+    .where('startsAt', '>=', ctx.now)
+    .where('venueKey', 'is not', null)
+    .orderBy('startsAt')
+    .limit(UPCOMING_CLASS_COUNT)
+    .execute();
+
+/** Lists the stored venues, and those that only games or the next classes name. The latter have a null `id`. */
 export async function listVenues(ctx) {
   const stored = await loadStoredVenues(ctx);
-  const used = (await loadGameVenueNames(ctx)).map(({ name }) => createUnrestrictedVenue(name));
+  const usedNames = [...(await loadGameVenueNames(ctx)), ...(await loadClassVenueNames(ctx))];
+  const used = usedNames.map(({ name }) => createUnrestrictedVenue(name));
   return uniqBy([...stored, ...used], venue => venueKey(venue.name)).sort((a, b) =>
     a.name.localeCompare(b.name, 'en', { numeric: true }),
   );

@@ -28,7 +28,8 @@ const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
   const placedGames = board.games.filter(game => !game.isPublished);
   const unplacedCount = board.draftGames.length - placedGames.length;
   const firstGameDate = min(placedGames.map(game => game.date)) ?? draft.settings.firstDate;
-  const [shownDate, showDate] = useParam('week', firstGameDate);
+  const [shownDate, showDate] = useParam('date', firstGameDate);
+  const [, showPublishedWeek] = useParam('week');
 
   async function confirmPublish() {
     const body = [
@@ -39,7 +40,8 @@ const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
     if (!(await confirm({ title, body: body.filter(Boolean).join(' '), action: t('schedule.publishAction') }))) return;
     onFinish();
     await publishDraft();
-    showDate(weekStartOf(firstGameDate));
+    showDate(null);
+    showPublishedWeek(weekStartOf(firstGameDate));
   }
 
   const generateAgain = () => {
