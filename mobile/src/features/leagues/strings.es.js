@@ -106,7 +106,7 @@ export default {
   noRules: 'El personal no ha publicado reglas para esta liga.',
   week: 'Semana {{number}}',
   weeks: 'Semanas',
-  fromWeek: 'Desde semana {{number}}',
+  fromWeek: 'Desde sem. {{number}}',
   bye: 'Descansa',
   noSchedule: 'Aún no hay calendario',
   noScheduleBody: 'Avisaremos a cada jugador cuando se publique.',

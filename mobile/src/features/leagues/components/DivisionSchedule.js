@@ -6,6 +6,7 @@ import { useIsAdmin } from '../../../api';
 import { EmptyState, Loaded, PagedList, Row, Select, Stack } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
+import { useLayout } from '../../../theme/useLayout';
 import { useGames } from '../../games/gamesApi';
 import ScheduleExport from '../../imports/components/ScheduleExport';
 import { useStandings } from '../../standings/standingsApi';
@@ -43,6 +44,7 @@ const WeekList = ({ divisionId, teamId, weeks }) => {
 const FilteredSchedule = ({ league, division, weeks }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isWide } = useLayout();
   const [weekParam, setWeekParam] = useParam('week');
   const [teamParam, setTeamParam] = useParam('team');
   const teams = sortBy(useStandings(division.id).data?.items, 'name');
@@ -57,6 +59,7 @@ const FilteredSchedule = ({ league, division, weeks }) => {
     note: `${format.shortDate(week.startDate)} · ${t('leagues.gameCount', { count: week.gameCount })}`,
   }));
   const teamOptions = teams.map(team => ({ value: team.teamId, label: team.name }));
+  const exportButtons = <ScheduleExport leagueId={league.id} divisionId={division.id} />;
 
   return (
     <>
@@ -78,8 +81,9 @@ const FilteredSchedule = ({ league, division, weeks }) => {
           />
         </Stack>
       </Row>
-      <ScheduleExport leagueId={league.id} divisionId={division.id} />
+      {isWide && exportButtons}
       <WeekList divisionId={division.id} teamId={teamId} weeks={weeks.slice(weeks.indexOf(firstWeek))} />
+      {!isWide && exportButtons}
     </>
   );
 };

@@ -91,7 +91,7 @@ const BracketBuilder = ({ league, divisions, seedingData }) => {
       {unplayedGameCount > 0 && (
         <Banner title={t('playoffs.unplayed', { count: unplayedGameCount })} body={t('playoffs.unplayedBody')} />
       )}
-      <Columns side={<PlacementFields form={form} />} sideWidth={450}>
+      <Columns side={<PlacementFields form={form} />} sideWidth="42%">
         <SeedList league={league} seeding={seeding} />
         {seeding.tiedTeams.length > 0 && (
           <TieNotice teams={seeding.tiedTeams} isSettled={tiesSettled} onChange={setTiesSettled} />

@@ -8,7 +8,7 @@ import { useNow } from '../../../utils/useNow';
 import TeamLabel from '../../standings/components/TeamLabel';
 import { describeRoster } from '../describeRoster';
 import { useRemindTeams } from '../registrationApi';
-import RosterStateBadge from './RosterStateBadge';
+import RosterStateBadge, { RosterStateIcon } from './RosterStateBadge';
 
 const TeamActions = ({ league, team, onMove }) => {
   const { t } = useTranslation();
@@ -81,6 +81,10 @@ const RegisteredTeams = ({ league, division, teams, onMove }) => {
         linkOf={team => `/teams/${team.id}`}
       />
     );
+  const describeTeam = team =>
+    [t(`registration.states.${team.rosterState}`), describeRoster(team, league, t), describeReminder(team, t, format)]
+      .filter(Boolean)
+      .join(' · ');
   return (
     <List>
       {teams.map(team => (
@@ -89,8 +93,8 @@ const RegisteredTeams = ({ league, division, teams, onMove }) => {
           to={`/teams/${team.id}`}
           start={<Pinnie name={team.name} color={team.color} />}
           title={team.name}
-          badge={<RosterStateBadge state={team.rosterState} />}
-          subtitle={[describeRoster(team, league, t), describeReminder(team, t, format)].filter(Boolean).join('\n')}
+          badge={<RosterStateIcon state={team.rosterState} />}
+          subtitle={describeTeam(team)}
           action={<TeamActions league={league} team={team} onMove={onMove} />}
         />
       ))}
