@@ -25,7 +25,7 @@ test('an admin creates a club and names an officer', async ({ campus, open }) =>
   await field(page, 'Name').fill('Fencing');
   await press(page, 'Save');
   await press(page, 'Name an officer');
-  await field(page, 'Search students').fill('imani');
+  await field(page, 'Search by name or email').fill('imani');
   await see(page, 'Imani Brooks');
   await review(page, 'club-officer');
   await page.getByRole('button', { name: 'Imani Brooks' }).click();

@@ -41,7 +41,6 @@ export default {
   removeMember: 'Remove from club',
   nameOfficer: 'Name an officer',
   officerNote: 'Officers approve requests, remove members and post events.',
-  searchStudents: 'Search students',
   events: 'Upcoming events',
   nextEvent: 'Next event',
   noEvents: 'No events planned',

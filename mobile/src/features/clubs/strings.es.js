@@ -41,7 +41,6 @@ export default {
   removeMember: 'Quitar del club',
   nameOfficer: 'Nombrar directivo',
   officerNote: 'La directiva aprueba solicitudes, quita miembros y publica eventos.',
-  searchStudents: 'Buscar estudiantes',
   events: 'Próximos eventos',
   nextEvent: 'Próximo evento',
   noEvents: 'Sin eventos previstos',
