@@ -52,3 +52,17 @@ create table concessions (
   foreign key (school_id, team_id) references teams (school_id, id) on delete cascade
 );
 create index on concessions (team_id);
+
+-- A send that is still being retried must not go out once its game is called off or moved.
+create function cancel_unsent_game_alerts() returns trigger language plpgsql set search_path from current as $$
+begin
+  update inbox set push_state = nullif(push_state, 'waiting'), email_state = nullif(email_state, 'waiting')
+  where notice_id = any(array(
+    select id from notices where status = 'queued' and kind in ('reminder', 'shortTeam') and link = '/games/' || new.id
+  ));
+  return null;
+end $$;
+
+create trigger cancel_alerts_on_change after update of status, starts_at on games for each row
+  when (old.status = 'scheduled' and (new.status in ('cancelled', 'postponed', 'forfeit') or old.starts_at <> new.starts_at))
+  execute function cancel_unsent_game_alerts();

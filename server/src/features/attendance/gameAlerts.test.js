@@ -81,3 +81,12 @@ test('only the captain of a short team is warned, once', async () => {
   const counts = await Promise.all([...home.players, away.captain].map(user => countNotices(user, 'shortTeam')));
   assert.deepEqual(counts, [1, 0, 0]);
 });
+
+test('a reminder that is still queued when its game is cancelled is not delivered', async () => {
+  const { admin, home, game } = await createEveningGame();
+  await sweepAt('17:05');
+  await admin.patch(`/games/${game.id}`, { status: 'cancelled' });
+  await server.runJobs();
+  assert.deepEqual(server.push.sentTo(home.captain.id).filter(push => push.kind === 'reminder'), []);
+  assert.equal(server.mailbox.sentTo(home.captain.email).length, 1);
+});
