@@ -7,6 +7,7 @@ import { startMailbox } from '../../dev/standIns/mailbox.js';
 import { buildServer } from '../../server/src/app.js';
 import { createSchool } from '../../server/src/features/schools/createSchool.js';
 import { closeParts, makeParts } from '../../server/src/parts.js';
+import { createJobPool } from '../../server/src/platform/database.js';
 import { startJobs, sweepsOf, taskListOf } from '../../server/src/platform/jobs.js';
 import { createPasswords } from '../../server/src/platform/passwords.js';
 import { readSettings } from '../../server/src/platform/settings.js';
@@ -72,13 +73,9 @@ export async function startTestServer({ live = false, webRoot } = {}) {
         parts.db,
       );
       const logger = new Logger(() => (level, message) => level === 'error' && console.error(message));
-      await runOnce({
-        connectionString: database.url,
-        maxPoolSize: 2,
-        noHandleSignals: true,
-        logger,
-        taskList: taskListOf(parts),
-      });
+      const pgPool = createJobPool(database.url);
+      await runOnce({ pgPool, noHandleSignals: true, logger, taskList: taskListOf(parts) });
+      await pgPool.end();
     },
 
     async stop() {

@@ -30,21 +30,26 @@ class PreparingClient extends pg.Client {
   }
 }
 
-export function createPool(connectionString, max) {
-  const pool = new pg.Pool({
-    connectionString,
-    max,
-    types,
-    Client: PreparingClient,
-    connectionTimeoutMillis: 14_000,
-    options: '-c jit=off',
-  });
-  // A dropped connection fails the query that was using it, which is where it is reported.
-  const ignore = () => {};
-  pool.on('error', ignore);
-  pool.on('connect', client => client.on('error', ignore));
-  return pool;
+/** A dropped connection fails the query that was using it, so the pool's own error events need no handling. */
+function ignoreConnectionErrors(pool) {
+  const ignoreError = () => {};
+  return pool.on('error', ignoreError).on('connect', client => client.on('error', ignoreError));
 }
+
+export const createPool = (connectionString, max) =>
+  ignoreConnectionErrors(
+    new pg.Pool({
+      connectionString,
+      max,
+      types,
+      Client: PreparingClient,
+      connectionTimeoutMillis: 14_000,
+      options: '-c jit=off',
+    }),
+  );
+
+/** Creates a pool with pg's default type parsers, which the job queue expects. */
+export const createJobPool = connectionString => ignoreConnectionErrors(new pg.Pool({ connectionString, max: 5 }));
 
 /** Columns are snake_case in SQL and camelCase in JavaScript. Keys inside JSON are left as they are. */
 export const connectDatabase = (connectionString, max = 10) =>

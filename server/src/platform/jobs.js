@@ -1,6 +1,7 @@
 import { DAY_MS } from '@pinnie/rules/time';
 import { Logger, run } from 'graphile-worker';
 import mapValues from 'lodash/mapValues.js';
+import { createJobPool } from './database.js';
 
 const SWEEP_EVERY_MS = 20_000;
 const KEY_DAYS = 30;
@@ -26,9 +27,9 @@ export const taskListOf = parts =>
  * lost keeps its state in its own rows and has a sweep, which runs at start and every 20 seconds.
  */
 export async function startJobs(parts) {
+  const pgPool = createJobPool(parts.settings.databaseUrl);
   const runner = await run({
-    connectionString: parts.settings.databaseUrl,
-    maxPoolSize: 5,
+    pgPool,
     concurrency: 5,
     noHandleSignals: true,
     parsedCronItems: [],
@@ -47,9 +48,10 @@ export async function startJobs(parts) {
   const timer = setInterval(sweep, SWEEP_EVERY_MS);
 
   return {
-    stop() {
+    async stop() {
       clearInterval(timer);
-      return runner.stop();
+      await runner.stop();
+      await pgPool.end();
     },
   };
 }
