@@ -63,7 +63,7 @@ const MENU_PATHS = [...PLAYER_MENU, ...CONSOLE_MENU].flatMap(group => group.item
 
 export const isInMenu = screen => MENU_PATHS.includes(`/${screen.path}`);
 
-const LEAGUE_SETUP_PATHS = ['/admin/waiver', '/admin/sports'];
+const PARENT_MENU_KEY_BY_SEGMENT = { waiver: 'leagues', sports: 'leagues', games: 'scores' };
 
-/** Returns the console menu item to highlight for a `path` that has no item of its own. */
-export const getParentMenuKey = path => (LEAGUE_SETUP_PATHS.includes(path) ? 'leagues' : 'tonight');
+/** Returns the console menu item to highlight for a `path` under /admin that has no item of its own. */
+export const getParentMenuKey = path => PARENT_MENU_KEY_BY_SEGMENT[path.split('/')[2]] ?? 'tonight';

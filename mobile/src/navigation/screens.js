@@ -1,8 +1,6 @@
 import { lazy } from 'react';
 import accounts from '../features/accounts/routes';
-import attendance from '../features/attendance/routes';
 import awards from '../features/awards/routes';
-import calendar from '../features/calendar/routes';
 import cards from '../features/cards/routes';
 import changeLog from '../features/changeLog/routes';
 import closures from '../features/closures/routes';
@@ -29,11 +27,9 @@ import schools from '../features/schools/routes';
 import scoreboard from '../features/scoreboard/routes';
 import scoring from '../features/scoring/routes';
 import settings from '../features/settings/routes';
-import sharing from '../features/sharing/routes';
 import sports from '../features/sports/routes';
 import sso from '../features/sso/routes';
 import staff from '../features/staff/routes';
-import stories from '../features/stories/routes';
 import teams from '../features/teams/routes';
 import tonight from '../features/tonight/routes';
 import venues from '../features/venues/routes';
@@ -43,9 +39,7 @@ import NotFoundScreen from './NotFoundScreen';
 
 const FEATURES = [
   accounts,
-  attendance,
   awards,
-  calendar,
   cards,
   changeLog,
   closures,
@@ -72,11 +66,9 @@ const FEATURES = [
   scoreboard,
   scoring,
   settings,
-  sharing,
   sports,
   sso,
   staff,
-  stories,
   teams,
   tonight,
   venues,

@@ -1,37 +1,27 @@
 import accounts from '../../accounts/strings.en.js';
 import awards from '../../awards/strings.en.js';
-import cards from '../../cards/strings.en.js';
 import closures from '../../closures/strings.en.js';
-import fitness from '../../fitness/strings.en.js';
 import games from '../../games/strings.en.js';
 import groups from '../../groups/strings.en.js';
 import imports from '../../imports/strings.en.js';
 import leagues from '../../leagues/strings.en.js';
-import notices from '../../notices/strings.en.js';
-import players from '../../players/strings.en.js';
 import playoffs from '../../playoffs/strings.en.js';
 import schedule from '../../schedule/strings.en.js';
 import sports from '../../sports/strings.en.js';
-import teams from '../../teams/strings.en.js';
 import validation from '../../validation/strings.en.js';
 import venues from '../../venues/strings.en.js';
 
 export default {
   accounts,
   awards,
-  cards,
   closures,
-  fitness,
   games,
   groups,
   imports,
   leagues,
-  notices,
-  players,
   playoffs,
   schedule,
   sports,
-  teams,
   validation,
   venues,
 };

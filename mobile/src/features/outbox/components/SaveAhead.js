@@ -33,7 +33,14 @@ const SaveAhead = () => {
     const saveAll = throttle(() => {
       const me = store.getState().session.user;
       const context = { save, saveReply, request, me, today: dayOf(Date.now(), me.school.timezone) };
-      return Promise.allSettled([savePlay(context), saveScoring(context), save('/me/inbox'), saveCard(context)]);
+      return Promise.allSettled([
+        savePlay(context),
+        saveScoring(context),
+        saveCard(context),
+        save('/me/inbox'),
+        save('/classes'),
+        save('/me/bookings', { upcoming: true }),
+      ]);
     }, AT_MOST_EVERY_MS);
 
     const timer = setInterval(saveAll, AT_LEAST_EVERY_MS);
