@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { getClosureWindow } from '../closures/index.js';
 import { venueKey } from '../games/index.js';
 import { HOUR_MS, addMinutes, atLocal, clockOf } from '../time/index.js';
-import { buildBoard } from './index.js';
+import { buildBoard, splitBoard } from './index.js';
 
 const ZONE = 'America/New_York';
 const DATE = '2026-11-01';
@@ -54,4 +54,10 @@ test('an empty cell inside a closure is closed', () => {
   const events = [createEvent('18:00', 60, 'A'), createEvent('19:00', 60, 'B')];
   const window = getClosureWindow({ date: DATE, fromTime: '19:00', toTime: '00:00', venues: ['a'] }, ZONE);
   assert.equal(buildBoard(events, ZONE, [window]).rows[1].cells[0].state, 'closed');
+});
+
+test('splitBoard balances the columns and drops the rows that become empty', () => {
+  const events = ['A', 'B', 'C', 'D', 'E'].map((venue, index) => createEvent(`${15 + index}:00`, 60, venue));
+  const sizes = splitBoard(buildBoard(events, ZONE), 4).map(({ venues, rows }) => `${venues.length}x${rows.length}`);
+  assert.deepEqual(sizes, ['3x3', '2x2']);
 });

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -59,4 +60,15 @@ export function buildBoard(events, zone, closureWindows = []) {
     })),
   }));
   return { venues, rows: sortBy(rows, 'hour') };
+}
+
+/** Splits a board into the fewest boards of at most `maxColumnCount` venues, each without its empty rows. */
+export function splitBoard({ venues, rows }, maxColumnCount) {
+  const boardCount = Math.ceil(venues.length / maxColumnCount);
+  return chunk(venues, Math.ceil(venues.length / boardCount)).map(columns => ({
+    venues: columns,
+    rows: rows
+      .map(row => ({ ...row, cells: row.cells.filter(cell => columns.some(({ key }) => key === cell.venueKey)) }))
+      .filter(row => row.cells.some(cell => cell.events.length > 0)),
+  }));
 }

@@ -96,7 +96,6 @@ export default {
     filter: 'Show',
     filters: { all: 'All', announcements: 'Written by staff', failed: 'Failed' },
     notice: 'Notice',
-    sender: 'From',
     time: 'When',
     read: 'Read',
     readOf: '{{read}} of {{total}} read',

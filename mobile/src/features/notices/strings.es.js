@@ -96,7 +96,6 @@ export default {
     filter: 'Mostrar',
     filters: { all: 'Todos', announcements: 'Del personal', failed: 'Con fallos' },
     notice: 'Aviso',
-    sender: 'De',
     time: 'Cuándo',
     read: 'Leído',
     readOf: 'Leído por {{read}} de {{total}}',

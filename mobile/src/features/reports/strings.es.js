@@ -1,7 +1,7 @@
 export default {
   subtitle: 'Participación por temporada, deporte y sede',
   printTitle: '{{school}}: informe de participación',
-  allSeasons: 'Toda temporada',
+  allSeasons: 'Histórico',
   allSports: 'Todo deporte',
   chartField: 'Cifra del gráfico',
   totals: 'Totales',

@@ -18,15 +18,15 @@ export async function countRows(ctx, table, condition) {
   return count;
 }
 
-/** The SQL form of `isScoreMissing`, in leagues that are not complete. Returns `{ count, oldestAt }`. */
+/** The SQL form of `isScoreMissing`. Returns `{ count, oldestAt }`. */
 export async function countMissingScores(ctx) {
   const [row] = await rowsOf(
     ctx.db,
     sql`
-      select count(*), min(g.starts_at) as oldest_at from games g join leagues l on l.id = g.league_id
+      select count(*), min(g.starts_at) as oldest_at from games g
       where g.school_id = ${ctx.schoolId} and g.status in ('scheduled', 'in_progress')
         and g.starts_at < ${ctx.now} and g.ends_at <= ${ctx.now}
-        and g.home_team_id is not null and g.away_team_id is not null and l.status <> 'complete'`,
+        and g.home_team_id is not null and g.away_team_id is not null`,
   );
   return row;
 }

@@ -33,6 +33,14 @@ const NoticeTable = ({ notices }) => {
       </Stack>
     </>
   );
+  const renderSentAt = notice => (
+    <Stack gap="none" grow>
+      <Text>{format.when(notice.sentAt)}</Text>
+      <Text variant="caption" tone="muted" lines={1}>
+        {notice.senderName ?? 'Pinnie'}
+      </Text>
+    </Stack>
+  );
   const renderReadCount = notice => (
     <Stack gap="xs" grow>
       <Text variant="caption">{formatReadCount(notice)}</Text>
@@ -43,17 +51,11 @@ const NoticeTable = ({ notices }) => {
   const columns = [
     { key: 'title', title: t('notices.history.notice'), flex: 3, render: renderTitle },
     {
-      key: 'senderName',
-      title: t('notices.history.sender'),
-      wideOnly: true,
-      render: row => row.senderName ?? 'Pinnie',
-    },
-    {
       key: 'sentAt',
       title: t('notices.history.time'),
       width: 170,
       wideOnly: true,
-      render: row => format.when(row.sentAt),
+      render: renderSentAt,
     },
     { key: 'readCount', title: t('notices.history.read'), width: 150, wideOnly: true, render: renderReadCount },
     {

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Columns, Pills, Section, Text } from '../../../components';
 import { useParam } from '../../../navigation';
+import { useLayout } from '../../../theme/useLayout';
 import { FIGURE_FIELDS } from '../reportFields';
 import { useReportExport } from '../reportsApi';
 import RankedBars from './RankedBars';
 import ReportTable from './ReportTable';
 import SeasonChart from './SeasonChart';
+
+const SIDE_BY_SIDE_MIN_WIDTH = 1400;
 
 const ChartCard = ({ field, children }) => {
   const { t } = useTranslation();
@@ -40,7 +43,9 @@ const TableSection = ({ table, filters, children }) => {
 };
 
 const RankedSection = ({ table, rows, field, filters, selectedKey }) => {
+  const isSideBySide = useLayout().width >= SIDE_BY_SIDE_MIN_WIDTH;
   if (!rows.length) return null;
+  const reportTable = <ReportTable table={table} rows={rows} selectedKey={selectedKey} />;
   const chart = (
     <ChartCard field={field}>
       <RankedBars rows={rows} field={field} />
@@ -48,9 +53,16 @@ const RankedSection = ({ table, rows, field, filters, selectedKey }) => {
   );
   return (
     <TableSection table={table} filters={filters}>
-      <Columns side={chart} sideWidth="28%" sideFirst>
-        <ReportTable table={table} rows={rows} selectedKey={selectedKey} />
-      </Columns>
+      {isSideBySide ? (
+        <Columns side={chart} sideWidth="28%" sideFirst>
+          {reportTable}
+        </Columns>
+      ) : (
+        <>
+          {chart}
+          {reportTable}
+        </>
+      )}
     </TableSection>
   );
 };

@@ -1,16 +1,17 @@
 import { getClosureWindow } from '@pinnie/rules/closures';
 import { HOUR_MS } from '@pinnie/rules/time';
-import { buildBoard } from '@pinnie/rules/tonight';
-import { useMemo } from 'react';
+import { buildBoard, splitBoard } from '@pinnie/rules/tonight';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, Grid, Row, Stack, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { colors, radius, space } from '../../../theme/theme';
+import { colors, radius } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { useNow } from '../../../utils/useNow';
 import BoardTile, { TILE_MIN_HEIGHT } from './BoardTile';
 
+const DEFAULT_COLUMN_COUNT = 4;
 const HOUR_COLUMN_WIDTH = 48;
 const VENUE_COLUMN_MIN_WIDTH = 176;
 
@@ -44,28 +45,42 @@ const BoardCell = ({ cell, now }) => {
 
 const BoardGrid = ({ venues, rows, now }) => {
   const { t } = useTranslation();
-  const minWidth = HOUR_COLUMN_WIDTH + venues.length * VENUE_COLUMN_MIN_WIDTH;
   return (
-    <ScrollView horizontal contentContainerStyle={[styles.scrollContent, { width: minWidth }]}>
-      <Stack role="table" aria-label={t('tonight.board.label')} gap="sm" grow>
-        <Row role="row">
-          <View role="columnheader" aria-label={t('common.hour')} style={styles.hourColumn} />
-          {venues.map(venue => (
-            <Text key={String(venue.key)} role="columnheader" variant="strong" lines={1} grow>
-              {venue.name || t('rules.games.unannounced')}
-            </Text>
+    <Stack role="table" aria-label={t('tonight.board.label')} gap="sm">
+      <Row role="row">
+        <View role="columnheader" aria-label={t('common.hour')} style={styles.hourColumn} />
+        {venues.map(venue => (
+          <Text key={String(venue.key)} role="columnheader" variant="strong" lines={1} grow>
+            {venue.name || t('rules.games.unannounced')}
+          </Text>
+        ))}
+      </Row>
+      {rows.map(({ hour, cells }) => (
+        <Row key={hour} role="row" align="stretch">
+          <HourLabel role="rowheader" hour={hour} now={now} style={styles.hourColumn} />
+          {cells.map(cell => (
+            <BoardCell key={String(cell.venueKey)} cell={cell} now={now} />
           ))}
         </Row>
-        {rows.map(({ hour, cells }) => (
-          <Row key={hour} role="row" align="stretch">
-            <HourLabel role="rowheader" hour={hour} now={now} style={styles.hourColumn} />
-            {cells.map(cell => (
-              <BoardCell key={String(cell.venueKey)} cell={cell} now={now} />
-            ))}
-          </Row>
-        ))}
-      </Stack>
-    </ScrollView>
+      ))}
+    </Stack>
+  );
+};
+
+/** Venues that do not fit the width continue in a further grid, so that no game is hidden. */
+const BoardGrids = ({ layout, now }) => {
+  const [columnCount, setColumnCount] = useState(DEFAULT_COLUMN_COUNT);
+  // A covered screen reports a width of 0.
+  const measureWidth = ({ nativeEvent }) => {
+    const fittingCount = Math.floor((nativeEvent.layout.width - HOUR_COLUMN_WIDTH) / VENUE_COLUMN_MIN_WIDTH);
+    if (fittingCount > 0) setColumnCount(fittingCount);
+  };
+  return (
+    <Stack gap="xxl" onLayout={measureWidth}>
+      {splitBoard(layout, columnCount).map(part => (
+        <BoardGrid key={String(part.venues[0].key)} {...part} now={now} />
+      ))}
+    </Stack>
   );
 };
 
@@ -105,11 +120,10 @@ const Board = ({ board }) => {
       />
     );
   }
-  return isWide ? <BoardGrid {...layout} now={now} /> : <BoardAgenda {...layout} now={now} />;
+  return isWide ? <BoardGrids layout={layout} now={now} /> : <BoardAgenda {...layout} now={now} />;
 };
 
 const styles = StyleSheet.create({
-  scrollContent: { minWidth: '100%', paddingBottom: space.sm },
   hourColumn: { width: HOUR_COLUMN_WIDTH, flexShrink: 0 },
   emptyCell: {
     flexGrow: 1,

@@ -1,69 +1,31 @@
-import { fold } from '@pinnie/rules/text';
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconDisc, Input, Labeled, List, ListRow, Pinnie, Sheet, Stack, Text } from '../../../components';
+import { Input, Labeled, List, ListRow, Sheet, Stack, Text } from '../../../components';
 import { go } from '../../../navigation';
-import { CONSOLE_MENU } from '../../../navigation/menus';
 import { useKeys } from '../../../services/useKeys';
-import { pinnieColors } from '../../../theme/theme';
 import { useAfterDelay } from '../../../utils/useAfterDelay';
-import { useSports } from '../../sports/sportsApi';
 import { useSearch } from '../tonightApi';
+import { useResultGroups } from '../useResultGroups';
 
 const DEBOUNCE_MS = 150;
 const ARROW_OFFSETS = { ArrowDown: 1, ArrowUp: -1 };
 const NO_MATCHES = { players: [], teams: [], leagues: [] };
 
-const ACTIONS = [
-  { labelKey: 'closures.title', icon: 'weather-lightning-rainy', path: '/admin/call-off' },
-  { labelKey: 'notices.composer.title', icon: 'bullhorn', path: '/admin/notices/new' },
-  { labelKey: 'closures.makeUps.title', icon: 'calendar-sync', path: '/admin/make-ups' },
-];
-const PAGES = CONSOLE_MENU.flatMap(group => group.items).map(item => ({
-  ...item,
-  labelKey: `common.menu.${item.key}`,
-}));
-
-function useResultGroups(query, { players, teams, leagues }) {
-  const { t } = useTranslation();
-  const sports = useSports();
-  const groups = {
-    players: players.map(player => ({
-      path: `/admin/players/${player.userId}`,
-      title: player.displayName,
-      subtitle: player.email,
-      start: <Pinnie number={player.jerseyNumber} color={player.jerseyColor} />,
-    })),
-    teams: teams.map(team => ({
-      path: `/teams/${team.id}`,
-      title: team.name,
-      subtitle: `${team.leagueName} · ${team.season}`,
-      start: <Pinnie name={team.name} color={team.color} />,
-    })),
-    leagues: leagues.map(({ id, name, season, sport }) => ({
-      path: `/admin/leagues/${id}`,
-      title: name,
-      subtitle: season,
-      start: <IconDisc icon={sports.get(sport).icon} color={pinnieColors[sports.get(sport).color]} size={28} />,
-    })),
-    pages: (query ? [...ACTIONS, ...PAGES] : ACTIONS)
-      .map(({ labelKey, icon, path }) => ({ path, title: t(labelKey), start: <IconDisc icon={icon} size={28} /> }))
-      .filter(page => fold(page.title).includes(fold(query))),
-  };
-  return Object.entries(groups).filter(([, results]) => results.length > 0);
-}
-
 const SearchSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [activeIndex, setActiveIndex] = useState(0);
+  const [isSubmitted, setSubmitted] = useState(false);
+  const inputRef = useRef(null);
+  const activeRowRef = useRef(null);
   const query = useAfterDelay(text.trim(), DEBOUNCE_MS);
   const search = useSearch(query);
   const groups = useResultGroups(query, (query && search.data) || NO_MATCHES);
   const results = groups.flatMap(([, groupResults]) => groupResults);
-  const isCurrent = query === text.trim() && !search.isFetching;
+  const activeResult = results[activeIndex];
+  const isCurrent = query === text.trim() && (!query || search.isFresh || Boolean(search.error));
 
   const openResult = ({ path }) => {
     onClose();
@@ -72,6 +34,7 @@ const SearchSheet = ({ onClose }) => {
   const changeText = nextText => {
     setText(nextText);
     setActiveIndex(0);
+    setSubmitted(false);
   };
   useKeys(event => {
     if (!ARROW_OFFSETS[event.key]) return;
@@ -79,9 +42,21 @@ const SearchSheet = ({ onClose }) => {
     setActiveIndex(clamp(activeIndex + ARROW_OFFSETS[event.key], 0, results.length - 1));
   });
 
+  // Focus scrolls the active row into view. The first row leaves focus in the input, so that typing can continue.
+  useEffect(() => {
+    (activeIndex > 0 ? activeRowRef : inputRef).current?.focus();
+  }, [activeIndex]);
+
+  // Enter may be pressed before the results for the typed text have arrived.
+  const openActiveResult = useEffectEvent(() => activeResult && openResult(activeResult));
+  useEffect(() => {
+    if (isSubmitted && isCurrent) openActiveResult();
+  }, [isSubmitted, isCurrent]);
+
   return (
     <Sheet title={t('common.search')} width={600} onClose={onClose}>
       <Input
+        ref={inputRef}
         autoFocus
         role="searchbox"
         icon="magnify"
@@ -93,7 +68,7 @@ const SearchSheet = ({ onClose }) => {
         autoCapitalize="none"
         blurOnSubmit={false}
         onChangeText={changeText}
-        onSubmitEditing={() => isCurrent && results[activeIndex] && openResult(results[activeIndex])}
+        onSubmitEditing={() => setSubmitted(true)}
       />
       <Stack style={styles.results}>
         {search.error && <Text tone="attention">{search.error.message}</Text>}
@@ -104,7 +79,8 @@ const SearchSheet = ({ onClose }) => {
                 <ListRow
                   key={path}
                   {...row}
-                  highlight={path === results[activeIndex]?.path}
+                  ref={path === activeResult?.path ? activeRowRef : undefined}
+                  highlight={path === activeResult?.path}
                   onPress={() => openResult({ path })}
                 />
               ))}

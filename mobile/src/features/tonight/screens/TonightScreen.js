@@ -21,7 +21,6 @@ const FULL_SEARCH_MIN_WIDTH = 1280;
 const DayOverview = ({ date, onChangeDate, tasks }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
   const board = useBoard(date);
   const taskList = (
     <Loaded read={tasks} skeleton={<Skeleton count={1} height={160} />}>
@@ -44,7 +43,7 @@ const DayOverview = ({ date, onChangeDate, tasks }) => {
             to={`/admin/closures/${closure.id}`}
           />
         ))}
-        <Loaded read={board} skeleton={<Skeleton count={isWide ? 4 : 3} height={100} />}>
+        <Loaded read={board} skeleton={<Skeleton height={100} />}>
           {data => <Board board={data} />}
         </Loaded>
       </Columns>
@@ -76,7 +75,14 @@ const TonightScreen = () => {
     >
       <QueuedWrites record="newClosure:" icon="weather-lightning-rainy" />
       {setup ? (
-        <Columns side={<OptionalSetup />}>
+        <Columns
+          side={
+            <>
+              {tasks.data.items.length > 0 && <TaskList tasks={tasks.data.items} />}
+              <OptionalSetup />
+            </>
+          }
+        >
           <SetupGuide setup={setup} />
         </Columns>
       ) : (
