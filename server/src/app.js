@@ -38,6 +38,11 @@ export async function buildServer(parts, { webRoot } = {}) {
     { parseAs: 'buffer' },
     async () => null,
   );
+  // Many HTTP clients send this content type on every request, including those without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
   app.addHook('onResponse', (request, reply, done) => {
     if (request.method !== 'GET' || reply.statusCode >= 400) {
       request.log.info({ ...describeRequest(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) });

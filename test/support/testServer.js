@@ -8,7 +8,7 @@ import { buildServer } from '../../server/src/app.js';
 import { createSchool } from '../../server/src/features/schools/createSchool.js';
 import { closeParts, makeParts } from '../../server/src/parts.js';
 import { createJobPool } from '../../server/src/platform/database.js';
-import { startJobs, sweepsOf, taskListOf } from '../../server/src/platform/jobs.js';
+import { createTaskList, startJobs, sweepsOf } from '../../server/src/platform/jobs.js';
 import { createPasswords } from '../../server/src/platform/passwords.js';
 import { readSettings } from '../../server/src/platform/settings.js';
 import { transact } from '../../server/src/platform/transaction.js';
@@ -74,7 +74,7 @@ export async function startTestServer({ live = false, webRoot } = {}) {
       );
       const logger = new Logger(() => (level, message) => level === 'error' && console.error(message));
       const pgPool = createJobPool(database.url);
-      await runOnce({ pgPool, noHandleSignals: true, logger, taskList: taskListOf(parts) });
+      await runOnce({ pgPool, noHandleSignals: true, logger, taskList: createTaskList(parts) });
       await pgPool.end();
     },
 

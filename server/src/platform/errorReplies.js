@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import { InvalidInput, Refusal } from './errors.js';
 
-const LOST_DATABASE = /^(08|57P|53300|ECONN|EPIPE)|Connection terminated|timeout exceeded|not queryable/;
+const TRANSIENT_DATABASE_ERROR =
+  /^(08|40P01|57P|53300|ECONN|EPIPE)|Connection terminated|timeout exceeded|not queryable/;
 
 function asRefusal(error, constraints) {
   if (error instanceof Refusal) return error;
@@ -12,7 +13,7 @@ function asRefusal(error, constraints) {
   if (error.statusCode === 413) return new Refusal(413, 'errors.tooLarge');
   if (error.statusCode === 404) return new Refusal(404, 'errors.notFound');
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(400, 'errors.unreadable');
-  if (LOST_DATABASE.test(error.code ?? error.message)) return new Refusal(503, 'errors.unavailable');
+  if (TRANSIENT_DATABASE_ERROR.test(error.code ?? error.message)) return new Refusal(503, 'errors.unavailable');
   return new Refusal(500, 'errors.unexpected');
 }
 

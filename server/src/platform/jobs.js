@@ -2,6 +2,7 @@ import { DAY_MS } from '@pinnie/rules/time';
 import { Logger, run } from 'graphile-worker';
 import mapValues from 'lodash/mapValues.js';
 import { createJobPool } from './database.js';
+import { transactAtSchool } from './transaction.js';
 
 const SWEEP_EVERY_MS = 20_000;
 const KEY_DAYS = 30;
@@ -18,9 +19,26 @@ async function dropExpired({ db, clock }) {
 
 export const sweepsOf = parts => ({ ...parts.features.sweeps, dropExpired });
 
-/** Every job and sweep as the queue wants it. Each is called with `(parts, payload)`. */
-export const taskListOf = parts =>
-  mapValues({ ...parts.features.jobs, ...sweepsOf(parts) }, task => async payload => void (await task(parts, payload)));
+/** Returns the queue's task list. Each task is called with `(parts, payload, shutdownSignal)`. */
+export const createTaskList = (parts, shutdownSignal) =>
+  mapValues({ ...parts.features.jobs, ...sweepsOf(parts) }, task => async payload => {
+    await task(parts, payload, shutdownSignal);
+  });
+
+/** Calls `processRow` for each of a sweep's `rows`. A failure is thrown only after the remaining rows are processed. */
+export async function processEachRow(rows, processRow) {
+  const failures = [];
+  for (const row of rows) await processRow(row).catch(error => failures.push({ row, error }));
+  if (!failures.length) return;
+  throw new AggregateError(
+    failures.map(({ error }) => error),
+    failures.map(({ row, error }) => `${JSON.stringify(row)}: ${error.stack}`).join('\n'),
+  );
+}
+
+/** Runs `work(ctx)` in a separate transaction at the `schoolId` of each of `rows`. */
+export const transactAtEachSchool = (parts, rows, work) =>
+  processEachRow(rows, ({ schoolId }) => transactAtSchool(parts, schoolId, work));
 
 /**
  * Starts working the queue. A job held by a process that was killed stays locked for hours, so whatever must not be
@@ -28,12 +46,13 @@ export const taskListOf = parts =>
  */
 export async function startJobs(parts) {
   const pgPool = createJobPool(parts.settings.databaseUrl);
+  const shutdownController = new AbortController();
   const runner = await run({
     pgPool,
     concurrency: 5,
     noHandleSignals: true,
     parsedCronItems: [],
-    taskList: taskListOf(parts),
+    taskList: createTaskList(parts, shutdownController.signal),
     logger: new Logger(() => (level, message) => level === 'error' && parts.log.error(message)),
   });
 
@@ -50,6 +69,7 @@ export async function startJobs(parts) {
   return {
     async stop() {
       clearInterval(timer);
+      shutdownController.abort();
       await runner.stop();
       await pgPool.end();
     },

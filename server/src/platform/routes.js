@@ -4,10 +4,10 @@ import { once } from './idempotency.js';
 import { countTry } from './rateLimit.js';
 import { toJsonSchema } from './reply.js';
 import { identify } from './sessions.js';
-import { perform, rehearse, transact } from './transaction.js';
+import { perform, transact, transactAndRollBack } from './transaction.js';
 
 const ACCESS_LEVELS = ['public', 'account', 'member', 'scorer', 'admin'];
-const RUNNERS = { plain: perform, transaction: transact, preview: rehearse };
+const RUNNERS = { plain: perform, transaction: transact, preview: transactAndRollBack };
 const MAX_DEPTH = 12;
 const WRITES_BY_USER = { name: 'writes', max: 3000, minutes: 1 };
 // A whole campus can sit behind one address.

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { translatorFor } from './language.js';
 
-const DEADLOCK = '40P01';
-const ATTEMPTS = 3;
+// SQLSTATE of a deadlock, and of a foreign key violation, which means that a referenced row was deleted concurrently.
+const RETRYABLE_CODES = ['40P01', '23503'];
+const MAX_ATTEMPTS = 3;
 
 /**
  * What every use case is handed. `who` is `{ user, school, sessionId, language }`, any of which a job may leave out.
@@ -57,32 +58,36 @@ async function withEffects(parts, who, run) {
 export const perform = (parts, who, work) =>
   withEffects(parts, who, effects => work(createContext(parts, who, parts.db, effects)));
 
-/** Runs `work(ctx)` as one transaction, then sends its socket events. */
-export async function transact(parts, who, work) {
+async function retryOnConflict(runTransaction) {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await withEffects(parts, who, effects =>
-        parts.db.transaction().execute(db => work(createContext(parts, who, db, effects))),
-      );
+      return await runTransaction();
     } catch (error) {
-      if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      if (!RETRYABLE_CODES.includes(error.code) || attempt === MAX_ATTEMPTS) throw error;
     }
   }
 }
 
-/** Runs `work(ctx)` and undoes it, so that a preview shows exactly what the real thing would do. */
-export async function rehearse(parts, who, work) {
-  const undo = new Error('Rehearsal over');
+/** Runs `work(ctx)` as one transaction, then sends its socket events. */
+export const transact = (parts, who, work) =>
+  retryOnConflict(() =>
+    withEffects(parts, who, effects =>
+      parts.db.transaction().execute(db => work(createContext(parts, who, db, effects))),
+    ),
+  );
+
+/** Runs `work(ctx)` and rolls it back, so that a preview shows exactly what the real write would do. */
+export async function transactAndRollBack(parts, who, work) {
+  const rollbackError = new Error('Preview transaction rolled back');
   let result;
-  await parts.db
-    .transaction()
-    .execute(async db => {
+  await retryOnConflict(() =>
+    parts.db.transaction().execute(async db => {
       result = await work(createContext(parts, who, db, noEffects()));
-      throw undo;
-    })
-    .catch(error => {
-      if (error !== undo) throw error;
-    });
+      throw rollbackError;
+    }),
+  ).catch(error => {
+    if (error !== rollbackError) throw error;
+  });
   return result;
 }
 

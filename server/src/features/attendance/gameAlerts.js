@@ -3,7 +3,7 @@ import { sideOf } from '@pinnie/rules/games';
 import { HOUR_MS } from '@pinnie/rules/time';
 import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy.js';
-import { transactAtSchool } from '../../platform/transaction.js';
+import { transactAtEachSchool } from '../../platform/jobs.js';
 import { selectGames } from '../games/queries.js';
 import { describeGame } from '../games/tellPlayers.js';
 import { notify } from '../notices/notify.js';
@@ -78,5 +78,5 @@ export async function sendGameAlerts(parts) {
     .distinct()
     .where(startsWithinLookahead(parts.clock.now()))
     .execute();
-  for (const { schoolId } of schools) await transactAtSchool(parts, schoolId, sendSchoolAlerts);
+  await transactAtEachSchool(parts, schools, sendSchoolAlerts);
 }

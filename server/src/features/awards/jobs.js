@@ -1,3 +1,4 @@
+import { processEachRow, transactAtEachSchool } from '../../platform/jobs.js';
 import { transactAtSchool } from '../../platform/transaction.js';
 import { backfillNextBatch } from './backfill.js';
 import { notifyDueAwards } from './notifyAwards.js';
@@ -9,20 +10,22 @@ async function sendAwardNotices(parts) {
     .distinct()
     .where('notifyAt', '<=', parts.clock.now())
     .execute();
-  for (const { schoolId } of rows) await transactAtSchool(parts, schoolId, notifyDueAwards);
+  await transactAtEachSchool(parts, rows, notifyDueAwards);
 }
 
 // One transaction for each batch, so that a final waits for at most one batch.
-async function backfillAchievements(parts) {
+async function backfillAchievements(parts, _payload, shutdownSignal) {
   const achievements = await parts.db
     .selectFrom('achievements')
     .select(['id', 'schoolId'])
     .where('backfillCursor', 'is not', null)
     .execute();
-  for (const { id, schoolId } of achievements) {
+  await processEachRow(achievements, async ({ id, schoolId }) => {
     let hasMore = true;
-    while (hasMore) hasMore = await transactAtSchool(parts, schoolId, ctx => backfillNextBatch(ctx, id));
-  }
+    while (hasMore && !shutdownSignal?.aborted) {
+      hasMore = await transactAtSchool(parts, schoolId, ctx => backfillNextBatch(ctx, id));
+    }
+  });
 }
 
 export const sweeps = { sendAwardNotices, backfillAchievements };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { rowsOf } from '../../platform/database.js';
-import { transactAtSchool } from '../../platform/transaction.js';
+import { transactAtEachSchool } from '../../platform/jobs.js';
 
 const isNewlyStarted = now => sql`status = 'scheduled' and not start_announced and starts_at <= ${now}`;
 
@@ -26,7 +26,7 @@ async function sweepStartedClasses(parts) {
     parts.db,
     sql`select distinct school_id from fitness_classes where ${isNewlyStarted(parts.clock.now())}`,
   );
-  for (const { schoolId } of schools) await transactAtSchool(parts, schoolId, announceStartedClasses);
+  await transactAtEachSchool(parts, schools, announceStartedClasses);
 }
 
 export const sweeps = { sweepStartedClasses };

@@ -92,10 +92,10 @@ async function closeIfDone({ db, live }, notice) {
 }
 
 // The next notice is selected again for every batch, so that a cancellation preempts a long mailing.
-async function drainQueue(parts, channel) {
+async function drainQueue(parts, channel, shutdownSignal) {
   const cursors = new Map();
   const finishedIds = [];
-  for (;;) {
+  while (!shutdownSignal?.aborted) {
     const notice = await findNextNotice(parts.db, finishedIds);
     if (!notice) return;
     if (canBroadcast(parts, channel, notice)) await broadcastPush(parts, notice);
@@ -106,15 +106,18 @@ async function drainQueue(parts, channel) {
   }
 }
 
-/** Attempts every waiting send on `channel` once. A session-level advisory lock admits one process at a time. */
-export const deliverQueued = (parts, channel) =>
+/**
+ * Attempts every waiting send on `channel` once, or stops after the current batch if `shutdownSignal` aborts.
+ * A session-level advisory lock admits one process at a time.
+ */
+export const deliverQueued = (parts, channel, shutdownSignal) =>
   parts.db.connection().execute(async db => {
     const job = `deliver_${channel}`;
     const lockId = sql`hashtextextended(${job}, 0)`;
     const [{ isAcquired }] = await rowsOf(db, sql`select pg_try_advisory_lock(${lockId}) as is_acquired`);
     if (!isAcquired) return perform({ ...parts, db }, {}, ctx => ctx.enqueue(job, {}, { key: job, delayMs: 500 }));
     try {
-      return await drainQueue({ ...parts, db }, channel);
+      return await drainQueue({ ...parts, db }, channel, shutdownSignal);
     } finally {
       await sql`select pg_advisory_unlock(${lockId})`.execute(db);
     }

@@ -1,6 +1,6 @@
 import { deliverQueued } from './deliver.js';
 
 export const sweeps = {
-  deliver_push: parts => deliverQueued(parts, 'push'),
-  deliver_email: parts => deliverQueued(parts, 'email'),
+  deliver_push: (parts, _payload, shutdownSignal) => deliverQueued(parts, 'push', shutdownSignal),
+  deliver_email: (parts, _payload, shutdownSignal) => deliverQueued(parts, 'email', shutdownSignal),
 };

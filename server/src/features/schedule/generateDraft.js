@@ -31,8 +31,8 @@ async function loadPlannerInput(ctx, { settings, games, seed }) {
   return { context, settings, pinnedGames, seed, now: ctx.now };
 }
 
-/** Runs the planner and stores its progress. The run is aborted once the draft is no longer generating. */
-async function planWithHeartbeat(parts, draft) {
+/** Runs the planner and stores its progress. It aborts on shutdown, or once the draft is no longer generating. */
+async function planWithHeartbeat(parts, draft, shutdownSignal) {
   const school = { id: draft.schoolId, timezone: draft.timezone };
   const input = await perform(parts, { school }, ctx => loadPlannerInput(ctx, draft));
   const progress = new Float64Array(new SharedArrayBuffer(Float64Array.BYTES_PER_ELEMENT));
@@ -41,11 +41,12 @@ async function planWithHeartbeat(parts, draft) {
   for (;;) {
     const result = await Promise.race([planning, sleep(HEARTBEAT_INTERVAL_MS)]);
     if (result) return result;
-    if (!(await updateGeneratingDraft(parts, draft, { progress: progress[0] }))) controller.abort();
+    const isGenerating = await updateGeneratingDraft(parts, draft, { progress: progress[0] });
+    if (!isGenerating || shutdownSignal?.aborted) controller.abort();
   }
 }
 
-export async function generateDraft(parts, { draftId }) {
+export async function generateDraft(parts, { draftId }, shutdownSignal) {
   const draft = await parts.db
     .selectFrom('scheduleDrafts as d')
     .innerJoin('schools as s', 's.id', 'd.schoolId')
@@ -55,7 +56,7 @@ export async function generateDraft(parts, { draftId }) {
     .executeTakeFirst();
   if (draft?.status !== 'generating') return;
   try {
-    const { games, remedies } = await planWithHeartbeat(parts, draft);
+    const { games, remedies } = await planWithHeartbeat(parts, draft, shutdownSignal);
     await updateGeneratingDraft(parts, draft, {
       status: 'ready',
       progress: 1,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { transactAtSchool } from '../../platform/transaction.js';
+import { transactAtEachSchool } from '../../platform/jobs.js';
 import { notifyFollowers } from './resultAlerts.js';
 
 async function sendResultAlerts(parts) {
@@ -9,7 +9,7 @@ async function sendResultAlerts(parts) {
     .distinct()
     .where(sql`is_pending`)
     .execute();
-  for (const { schoolId } of schools) await transactAtSchool(parts, schoolId, notifyFollowers);
+  await transactAtEachSchool(parts, schools, notifyFollowers);
 }
 
 export const sweeps = { sendResultAlerts };

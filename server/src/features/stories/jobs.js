@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { transactAtSchool } from '../../platform/transaction.js';
+import { transactAtEachSchool } from '../../platform/jobs.js';
 import { lockPlay } from '../standings/refreshStandings.js';
 import { announcePolls, countClosedPolls } from './polls.js';
 
@@ -10,13 +10,11 @@ async function processPolls(parts) {
     .distinct()
     .where(sql`not is_counted and (not is_announced or closes_at <= ${parts.clock.now()})`)
     .execute();
-  for (const { schoolId } of schools) {
-    await transactAtSchool(parts, schoolId, async ctx => {
-      await lockPlay(ctx);
-      await announcePolls(ctx);
-      await countClosedPolls(ctx);
-    });
-  }
+  await transactAtEachSchool(parts, schools, async ctx => {
+    await lockPlay(ctx);
+    await announcePolls(ctx);
+    await countClosedPolls(ctx);
+  });
 }
 
 export const sweeps = { processPolls };
