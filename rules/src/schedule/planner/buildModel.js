@@ -17,7 +17,7 @@ function createIndexLookup(items, kind) {
   };
 }
 
-function indexDivision(teams, divisionSlots, { slotStart, slotWeek, weekCount }) {
+function indexDivision(teams, divisionSlots, { slotStart, slotWeek, slotIsLate, weekCount }) {
   const slots = sortBy(uniq(divisionSlots), slot => slotStart[slot]);
   const slotsByWeek = range(weekCount).map(() => []);
   for (const slot of slots) slotsByWeek[slotWeek[slot]].push(slot);
@@ -26,6 +26,7 @@ function indexDivision(teams, divisionSlots, { slotStart, slotWeek, weekCount })
     teams,
     slots: Int32Array.from(slots),
     slotsByWeek: slotsByWeek.map(weekSlots => Int32Array.from(weekSlots)),
+    lateSlotsByWeek: slotsByWeek.map(weekSlots => Int32Array.from(weekSlots).filter(slot => slotIsLate[slot])),
     weeks: Int32Array.from(range(weekCount)).filter(week => slotsByWeek[week].length > 0),
     rematchGapMinutes: Math.floor(seasonMinutes / 4),
     games: [],

@@ -1,10 +1,10 @@
 import { NONE } from './buildModel.js';
 import { getGameWeekCost, getSoftCost, getWeekCost } from './costs.js';
 
-/** Returns what the games of `division` add to the timetable's cost, up to a constant for each division. */
-export function measureDivisionCost({ transaction }, division) {
+/** Returns what `games` add to the timetable's cost, up to a constant for each set of games. */
+export function measureCost({ transaction }, games) {
   transaction.begin();
-  for (const game of division.games) transaction.removeGame(game);
+  for (const game of games) transaction.removeGame(game);
   transaction.rollBack();
   return -transaction.costChange;
 }
@@ -38,10 +38,10 @@ function assessGame({ model, timetable, savings }, game) {
   return savings[game] > 0 || hasFault(model.firstTeam[game]) || hasFault(model.secondTeam[game]);
 }
 
-/** Returns the games of those `divisions` that cost more than they did alone, and the costly games among them. */
-export function findCandidates(search, divisions) {
+/** Returns the games of those `divisions` that have not reached their target cost, and the costly games among them. */
+export function findCandidates(search, divisions, targetCosts) {
   const canImprove = division =>
-    !search.soloCosts.has(division) || measureDivisionCost(search, division) > search.soloCosts.get(division);
+    !targetCosts.has(division) || measureCost(search, division.games) > targetCosts.get(division);
   const divisionGames = Int32Array.from(divisions.filter(canImprove).flatMap(division => division.games));
   return { divisionGames, costlyGames: divisionGames.filter(game => assessGame(search, game)) };
 }

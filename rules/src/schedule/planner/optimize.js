@@ -1,8 +1,10 @@
-import { WEIGHTS } from '../objective.js';
+import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
 import { anneal } from './anneal.js';
 import { NONE } from './buildModel.js';
-import { measureDivisionCost } from './candidates.js';
+import { measureCost } from './candidates.js';
 import { compactDays, placeGames } from './insertions.js';
+import { CAMPUS_PHASES, SOLO_PHASE } from './phases.js';
 
 /** Work is counted in the units of `anneal.js`, never in time, so that a result can be reproduced. */
 export const EFFORTS = {
@@ -13,75 +15,80 @@ export const EFFORTS = {
 
 // Between these game counts, every campus gets `campusWork`. Outside them the work is proportional to the games.
 const SMALL_GAME_COUNT = 150;
-const LARGE_GAME_COUNT = 1000;
-
-// A phase's two rates are the shares of chain moves and of moves within one week.
-const SOLO_PHASE = {
-  weights: { ...WEIGHTS },
-  startTemperature: 2,
-  endTemperature: 0.25,
-  chainRate: 0.4,
-  sameWeekRate: 0.1,
-};
-// Late shares would reject most chain moves, so they are ignored until the dates have settled.
-const DATES_PHASE = {
-  weights: { ...WEIGHTS, lateShare: 0 },
-  startTemperature: 2.5,
-  endTemperature: 0.5,
-  chainRate: 0.5,
-  sameWeekRate: 0.02,
-};
-const TIMES_PHASE = {
-  weights: { ...WEIGHTS },
-  startTemperature: 0.9,
-  endTemperature: 0.25,
-  chainRate: 0.2,
-  sameWeekRate: 0.2,
-};
-
-const CAMPUS_STAGES = [
-  { phase: DATES_PHASE, share: 0.37 },
-  { phase: TIMES_PHASE, share: 0.63 },
-];
+const LARGE_GAME_COUNT = 1200;
+// Beyond this much work for each game, independent attempts gain more than a longer one.
+const ATTEMPT_WORK_PER_GAME = 17_000;
 const SOLO_PROGRESS_SHARE = 0.2;
 
-/** Plans `division` as if it had the venues to itself, records the cost it reached, and returns its games' slots. */
+/** Plans `division` as if it had the venues to itself. Returns its placements, and their cost in each campus phase. */
 function planAlone(search, division, { soloRunCount, soloWorkPerGame }) {
   const { timetable } = search;
   const games = Int32Array.from(division.games);
+  timetable.weights = SOLO_PHASE.weights;
   placeGames(search, games);
-  for (let run = 0; run < soloRunCount; run++) anneal(search, games, SOLO_PHASE, soloWorkPerGame * games.length);
-  search.soloCosts.set(division, measureDivisionCost(search, division));
+  for (let run = 0; run < soloRunCount; run++)
+    anneal(search, games, SOLO_PHASE, { work: soloWorkPerGame * games.length });
 
+  const phaseCosts = CAMPUS_PHASES.map(({ weights }) => {
+    timetable.weights = weights;
+    return measureCost(search, games);
+  });
   const placements = division.games
     .map(game => ({ game, slot: timetable.gameSlot[game] }))
     .filter(({ slot }) => slot !== NONE);
   placements.forEach(({ game }) => timetable.removeGame(game));
-  return placements;
+  return { division, placements, phaseCosts };
 }
 
 /**
- * Places the games of `divisions`, with one of `EFFORTS`. Most cost is forced by a division's own blocked times, so
- * each is first planned alone; the search over the whole campus then concentrates on those that cost more than that.
+ * Places `games`, which are those of `divisions`, in an empty timetable. Most cost is forced by a division's own
+ * blocked times, so each is first planned alone; the campus phases then concentrate on those that cost more than that.
  */
-export function optimizeTimetable(search, divisions, effort, onProgress) {
-  const soloPlacements = divisions.flatMap((division, index) => {
+function runAttempt(search, divisions, games, effort, onProgress) {
+  const soloPlans = divisions.map((division, index) => {
     onProgress((SOLO_PROGRESS_SHARE * index) / divisions.length);
     return planAlone(search, division, effort);
   });
   search.transaction.begin();
-  soloPlacements.forEach(({ game, slot }) => search.transaction.tryInsert(game, slot));
+  soloPlans.flatMap(plan => plan.placements).forEach(({ game, slot }) => search.transaction.tryInsert(game, slot));
 
-  const games = Int32Array.from(divisions.flatMap(division => division.games));
-  const sizeFactor = Math.max(Math.min(1, games.length / SMALL_GAME_COUNT), games.length / LARGE_GAME_COUNT);
-  const reportProgress = share => onProgress(SOLO_PROGRESS_SHARE + (1 - SOLO_PROGRESS_SHARE) * share);
   let finishedShare = 0;
-  for (const { phase, share } of CAMPUS_STAGES) {
+  CAMPUS_PHASES.forEach((phase, index) => {
     placeGames(search, games);
-    anneal(search, games, phase, share * sizeFactor * effort.campusWork, done =>
-      reportProgress(finishedShare + done * share),
+    anneal(search, games, phase, {
+      work: phase.share * effort.campusWork,
+      targetCosts: new Map(phase.usesSoloCosts ? soloPlans.map(plan => [plan.division, plan.phaseCosts[index]]) : []),
+      onProgress: share =>
+        onProgress(SOLO_PROGRESS_SHARE + (1 - SOLO_PROGRESS_SHARE) * (finishedShare + share * phase.share)),
+    });
+    finishedShare += phase.share;
+  });
+}
+
+/** Leaves the timetable with the best placement of the games of `divisions` that one of `EFFORTS` finds. */
+export function optimizeTimetable(search, divisions, effort, onProgress) {
+  const { timetable } = search;
+  const games = Int32Array.from(divisions.flatMap(division => division.games));
+  if (!games.length) return;
+
+  const work =
+    effort.campusWork * Math.max(Math.min(1, games.length / SMALL_GAME_COUNT), games.length / LARGE_GAME_COUNT);
+  const attemptCount = Math.max(1, Math.floor(work / (ATTEMPT_WORK_PER_GAME * games.length)));
+  const attemptEffort = {
+    ...effort,
+    soloRunCount: Math.ceil(effort.soloRunCount / attemptCount),
+    campusWork: work / attemptCount,
+  };
+  const attempts = range(attemptCount).map(index => {
+    runAttempt(search, divisions, games, attemptEffort, share => onProgress((index + share) / attemptCount));
+    const attempt = { cost: measureCost(search, games), slots: games.map(game => timetable.gameSlot[game]) };
+    timetable.restoreSlots(
+      games,
+      games.map(() => NONE),
+      games.length,
     );
-    finishedShare += share;
-  }
+    return attempt;
+  });
+  timetable.restoreSlots(games, minBy(attempts, 'cost').slots, games.length);
   compactDays(search, games);
 }

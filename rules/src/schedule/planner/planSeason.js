@@ -43,7 +43,6 @@ export function planSeason(instance, { seed = 1, effort = 'default', onProgress 
     timetable,
     transaction: new Transaction(timetable),
     random: new Random(seed),
-    soloCosts: new Map(),
     savings: new Int32Array(model.gameCount),
   };
   const divisions = model.divisions.filter(({ slots, games }) => slots.length > 0 && games.length > 0);

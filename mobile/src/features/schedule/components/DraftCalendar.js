@@ -13,6 +13,8 @@ import WeekStepper from './WeekStepper';
 
 const MAX_FILTER_PILLS = 6;
 const SIDE_WIDTH = 290;
+// In a narrower window, a side column would leave no room for team names.
+const SIDE_COLUMN_MIN_WINDOW_WIDTH = 1340;
 
 function listWeekStarts(board, slotsByDivision, settings) {
   const items = [...uniq([...slotsByDivision.values()]).flat(), ...board.games.filter(game => !game.isPublished)];
@@ -32,19 +34,19 @@ const DivisionFilter = ({ divisions, value, onChange }) => {
     })),
   ];
   const props = { label: t('schedule.division'), options, value, onChange };
-  if (divisions.length <= MAX_FILTER_PILLS) return <Pills {...props} />;
+  const hasFewOptions = divisions.length <= MAX_FILTER_PILLS;
   return (
-    <View style={isWide && styles.select}>
-      <Select {...props} />
+    <View style={isWide && (hasFewOptions ? styles.pills : styles.select)}>
+      {hasFewOptions ? <Pills {...props} /> : <Select {...props} />}
     </View>
   );
 };
 
 /** Shows the week of `shownDate`: whole on a desktop, and one day at a time on a phone. */
-const DraftCalendar = ({ editor, problems, shownDate, onShowDate, side }) => {
+const DraftCalendar = ({ editor, problems, shownDate, onShowDate, panels }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { isWide, width } = useLayout();
   const { draft, board, slotsByDivision, now } = editor;
   const [divisionId, setDivisionId] = useState(null);
 
@@ -66,9 +68,18 @@ const DraftCalendar = ({ editor, problems, shownDate, onShowDate, side }) => {
   const [first, last] = [week.dates[0] ?? weekStart, week.dates.at(-1) ?? weekStart].map(format.shortDate);
   const range = first === last ? first : t('schedule.dateRange', { first, last });
   const shownGrid = isWide ? week : selectDay(week, date);
+  const hasSideColumn = width >= SIDE_COLUMN_MIN_WINDOW_WIDTH;
+  const side = hasSideColumn && (
+    <>
+      {panels.alerts}
+      {panels.fairness}
+      {panels.extras}
+    </>
+  );
 
   return (
     <>
+      {!hasSideColumn && panels.alerts}
       {!board.draftGames.length && (
         <Banner
           tone="info"
@@ -96,12 +107,14 @@ const DraftCalendar = ({ editor, problems, shownDate, onShowDate, side }) => {
           <EmptyState icon="calendar-remove" title={t('schedule.noSlots')} body={t('schedule.noSlotsBody')} />
         )}
       </Columns>
+      {!hasSideColumn && <Columns side={panels.extras}>{panels.fairness}</Columns>}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  pills: { maxWidth: '100%' },
   select: { width: SIDE_WIDTH },
 });
 

@@ -85,10 +85,9 @@ const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
       <UnplacedPanel editor={editor} onPlan={onPlan} />
     </>
   );
-  const side = (
+  const fairness = <FairnessPanel editor={editor} problems={problems} onShowDate={showDate} />;
+  const extras = (
     <>
-      {isWide && alerts}
-      <FairnessPanel editor={editor} problems={problems} onShowDate={showDate} />
       <LeftOutPanel board={board} />
       <DraftMenu editor={editor} title={scope} onPlan={onPlan} onFinish={onFinish} {...menuActions} />
     </>
@@ -107,8 +106,13 @@ const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
       actions={isWide && wideActions}
       footer={selectedGame ? <SelectionBar editor={editor} /> : !isWide && phoneActions}
     >
-      {!isWide && alerts}
-      <DraftCalendar editor={editor} problems={problems} shownDate={shownDate} onShowDate={showDate} side={side} />
+      <DraftCalendar
+        editor={editor}
+        problems={problems}
+        shownDate={shownDate}
+        onShowDate={showDate}
+        panels={{ alerts, fairness, extras }}
+      />
     </Screen>
   );
 };

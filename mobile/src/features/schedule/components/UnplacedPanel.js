@@ -51,14 +51,20 @@ const UnplacedPanel = ({ editor, onPlan }) => {
     subtitle: t('schedule.noSlotsBody'),
     onPress: onPlan,
   };
+  // Without remedies, an edited draft's unplaced games are ones that staff took out.
+  const lacksRoom = remedyRows.length > 0 || !editor.canUndo;
 
   return (
     <Panel stripe="attention" title={t('schedule.unplacedCount', { count: games.length })}>
       <PanelRows rows={gameRows} />
-      <Text variant="badge" tone="attention">
-        {t('schedule.makeRoom')}
-      </Text>
-      <PanelRows rows={remedyRows.length ? remedyRows : [settingsRow]} />
+      {lacksRoom && (
+        <>
+          <Text variant="badge" tone="attention">
+            {t('schedule.makeRoom')}
+          </Text>
+          <PanelRows rows={remedyRows.length ? remedyRows : [settingsRow]} />
+        </>
+      )}
     </Panel>
   );
 };
