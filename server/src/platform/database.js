@@ -1,6 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
+import difference from 'lodash/difference.js';
+import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
 import pg from 'pg';
+import { SnakeCaseDialect, camelCaseRowsPlugin } from './identifierCase.js';
 
 const { INT8, NUMERIC, DATE, TIME } = pg.types.builtins;
 const types = new pg.TypeOverrides();
@@ -44,7 +47,8 @@ export const createPool = (connectionString, max) =>
       types,
       Client: PreparingClient,
       connectionTimeoutMillis: 14_000,
-      options: '-c jit=off',
+      // The default `random_page_cost` models a spinning disk, and prefers table scans to a few index lookups.
+      options: '-c jit=off -c random_page_cost=1.1',
     }),
   );
 
@@ -54,15 +58,18 @@ export const createJobPool = connectionString => ignoreConnectionErrors(new pg.P
 /** Columns are snake_case in SQL and camelCase in JavaScript. Keys inside JSON are left as they are. */
 export const connectDatabase = (connectionString, max = 10) =>
   new Kysely({
-    dialect: new PostgresDialect({ pool: createPool(connectionString, max) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: createPool(connectionString, max) }),
+    plugins: [camelCaseRowsPlugin],
   });
 
 /** Runs a statement made with the `sql` tag and gives its rows. */
 export const rowsOf = async (db, statement) => (await statement.execute(db)).rows;
 
-/** For `where(column, '=', anyOf(ids))`: one parameter however long the list, which may be empty. */
-export const anyOf = values => sql`any(${values})`;
+/**
+ * For `where(column, '=', anyOf(ids))`: one parameter for any number of `values`, including none. A single value is
+ * sent as a scalar, because PostgreSQL replans a statement on every call while its array has only one element.
+ */
+export const anyOf = values => (values.length === 1 ? sql`${values[0]}` : sql`any(${values})`);
 
 /** For `where(column, 'like', containing(text))`, with the user's own % and _ taken as text. */
 export const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
@@ -70,9 +77,11 @@ export const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 /** Waits for a named lock, and holds it until the transaction ends. */
 export const lock = (db, name) => sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
 
+const toSqlName = memoize(name => snakeCase(name));
+
 function asRecords(table, rows) {
   const fields = Object.keys(rows[0]);
-  const names = fields.map(snakeCase);
+  const names = fields.map(toSqlName);
   const json = JSON.stringify(rows.map(row => Object.fromEntries(fields.map((field, i) => [names[i], row[field]]))));
   return { names, records: sql`json_populate_recordset(null::${sql.table(table)}, ${json})` };
 }
@@ -85,6 +94,18 @@ export async function insertMany(db, table, rows, onConflict = sql``) {
   await sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${records} ${onConflict}`.execute(db);
 }
 
+/** As `insertMany`, but updates the stored row with the same `keyFields` if it differs, except its `insertOnlyFields`. */
+export async function upsertMany(db, table, rows, { keyFields, insertOnlyFields = [] }) {
+  if (!rows.length) return;
+  const listColumns = (fields, prefix = '') => sql.raw(fields.map(field => `${prefix}"${toSqlName(field)}"`).join());
+  const updatedFields = difference(Object.keys(rows[0]), keyFields, insertOnlyFields);
+  const newValues = sql`row(${listColumns(updatedFields, 'excluded.')})`;
+  const onConflict = sql`
+    on conflict (${listColumns(keyFields)}) do update set (${listColumns(updatedFields)}) = ${newValues}
+    where row(${listColumns(updatedFields, `${toSqlName(table)}.`)}) is distinct from ${newValues}`;
+  await insertMany(db, table, rows, onConflict);
+}
+
 /** Updates any number of rows by `id` in one statement, leaving alone those that would not change. */
 export async function updateMany(db, table, rows) {
   if (!rows.length) return;
@@ -93,6 +114,6 @@ export async function updateMany(db, table, rows) {
   await sql`
     update ${sql.table(table)} stored set (${columnsOf()}) = row(${columnsOf('given')})
     from ${records} given
-    where stored.id = any(${rows.map(row => row.id)}) and stored.id = given.id
+    where stored.id = ${anyOf(rows.map(row => row.id))} and stored.id = given.id
       and row(${columnsOf('stored')}) is distinct from row(${columnsOf('given')})`.execute(db);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
-import { rowsOf } from '../../platform/database.js';
+import { anyOf, rowsOf } from '../../platform/database.js';
 import { loadPlayerLines } from '../stats/lines.js';
 import { loadWeeklyStreaks } from '../streaks/queries.js';
 
@@ -31,7 +31,7 @@ const loadPlayerRows = (ctx, userIds) =>
           )
           from awards t where ${BELONGS_TO_PLAYER} and t.kind <> 'honor'
         )) as awards
-      from enrollments e where e.user_id = any(${userIds}) and e.school_id = ${ctx.schoolId}`,
+      from enrollments e where e.user_id = ${anyOf(userIds)} and e.school_id = ${ctx.schoolId}`,
   );
 
 /**

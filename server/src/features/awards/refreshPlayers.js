@@ -2,7 +2,7 @@ import { MEASURES, computeAwards } from '@pinnie/rules/awards';
 import { summarizeCard } from '@pinnie/rules/cards';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
-import { insertMany } from '../../platform/database.js';
+import { upsertMany } from '../../platform/database.js';
 import { loadAchievements } from './catalog.js';
 import { loadHistories } from './histories.js';
 import { syncAwards } from './syncAwards.js';
@@ -19,12 +19,11 @@ export const lockPlayers = (ctx, userIds) =>
     order by user_id for no key update`.execute(ctx.db);
 
 const saveCards = (ctx, histories) =>
-  insertMany(
+  upsertMany(
     ctx.db,
     'playerCards',
     histories.map(history => ({ schoolId: ctx.schoolId, userId: history.userId, summary: summarizeCard(history) })),
-    sql`on conflict (school_id, user_id) do update set summary = excluded.summary
-      where player_cards.summary <> excluded.summary`,
+    { keyFields: ['schoolId', 'userId'] },
   );
 
 /** Recomputes the cards, achievements and trophies of these users. `options` are those of `syncAwards`. */

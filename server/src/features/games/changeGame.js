@@ -2,12 +2,13 @@ import { isCalledOff, isFinished, judgeScoreWrite, reviseGame, touchesScore, ven
 import { MINUTE_MS } from '@pinnie/rules/time';
 import { againstRule, badInput, firstOr404, notAllowed } from '../../platform/errors.js';
 import { lockPlay } from '../standings/refreshStandings.js';
+import { saveGamePlayers } from './gamePlayers.js';
 import { logGame } from './logGame.js';
 import { mayScore } from './permissions.js';
 import { loadGame, selectGames } from './queries.js';
 import { settleGames } from './settleGames.js';
 import { assertSlotFree, slotColumns } from './slots.js';
-import { saveStatLines } from './statLines.js';
+import { applyStatLines } from './statLines.js';
 import { gamesChanged, tellPlayers } from './tellPlayers.js';
 
 const INCOMPLETE = ['needsScore', 'needsForfeiter'];
@@ -103,8 +104,9 @@ export async function applyChange(ctx, game, change) {
   const statusReason = change.reason || (next.status === game.status ? game.statusReason : null);
   await saveGame(ctx, game, { ...next, ...slot, ...verdict?.columns, statusReason });
   if (takesSlot) await ctx.announce('gamesMoved', { games: [{ ...game, ...next, ...slot }] });
-  if (change.stats) await saveStatLines(ctx, game, change.stats);
-  if (isFinished(next)) await settleGames(ctx, [game.id]);
+  const unsavedLines = change.stats && (await applyStatLines(ctx, game, change.stats));
+  if (isFinished(next)) await settleGames(ctx, [game.id], { unsavedLines });
+  else if (unsavedLines) await saveGamePlayers(ctx, unsavedLines);
 
   const after = await loadGame(ctx, game.id);
   const news = newsOf(game, after, ctx.now);

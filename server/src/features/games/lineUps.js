@@ -1,48 +1,42 @@
 import { sideOf } from '@pinnie/rules/games';
-import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
-import { anyOf, insertMany } from '../../platform/database.js';
+import { anyOf } from '../../platform/database.js';
 import { suspendedAmong } from '../players/suspended.js';
 import { activeMembers } from '../teams/queries.js';
+import { createGamePlayer } from './gamePlayers.js';
 import { teamIdsOf } from './queries.js';
 
-/** Stores both rosters as they are now, and lines up the whole roster of a side on which nobody was checked in. */
-export async function storeLineUps(ctx, games) {
-  if (!games.length) return;
+const getLineKey = ({ id, gameId, userId }) => (userId ? gameId + userId : id);
+
+/**
+ * Returns `lines` with the current rosters of `games` merged in, unsaved. A side on which nobody was checked in lines up
+ * its whole roster, except suspended players.
+ */
+export async function addLineUps(ctx, games, lines) {
+  if (!games.length) return lines;
   const members = await activeMembers(ctx, teamIdsOf(games));
-  const suspended = await suspendedAmong(
+  const suspendedUserIds = await suspendedAmong(
     ctx,
     members.map(member => member.userId),
   );
-  const checkIns = await ctx.db
-    .selectFrom('gamePlayers')
-    .select(['gameId', 'teamId'])
-    .where('gameId', '=', anyOf(games.map(game => game.id)))
-    .where('checkedIn', '=', true)
-    .execute();
-  const sidesCheckedIn = new Set(checkIns.map(({ gameId, teamId }) => gameId + teamId));
   const rosters = groupBy(members, 'teamId');
+  const checkedInSides = new Set(lines.filter(line => line.checkedIn).map(({ gameId, teamId }) => gameId + teamId));
+  const linesByKey = new Map(lines.map(line => [getLineKey(line), line]));
 
-  const rows = games.flatMap(game =>
-    teamIdsOf([game])
-      .flatMap(teamId => rosters[teamId] ?? [])
-      .map(({ teamId, userId, isCaptain }) => ({
-        schoolId: ctx.schoolId,
-        gameId: game.id,
+  for (const game of games) {
+    for (const { teamId, userId, isCaptain } of teamIdsOf([game]).flatMap(id => rosters[id] ?? [])) {
+      const player = { gameId: game.id, teamId, userId };
+      const key = getLineKey(player);
+      linesByKey.set(key, {
+        ...(linesByKey.get(key) ?? createGamePlayer(ctx, player)),
         teamId,
-        userId,
         onRoster: true,
         wasCaptain: isCaptain,
-        byDefault: !sidesCheckedIn.has(game.id + teamId) && !suspended.has(userId),
-      })),
-  );
-  await insertMany(
-    ctx.db,
-    'gamePlayers',
-    rows,
-    sql`on conflict (game_id, user_id) do update
-      set team_id = excluded.team_id, on_roster = true, was_captain = excluded.was_captain, by_default = excluded.by_default`,
-  );
+        byDefault: !checkedInSides.has(game.id + teamId) && !suspendedUserIds.has(userId),
+      });
+    }
+  }
+  return [...linesByKey.values()];
 }
 
 /** Forgets who was in games whose teams have changed, as when a corrected semi-final swaps a finalist. */

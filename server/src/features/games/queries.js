@@ -9,16 +9,16 @@ import { playerColumns } from '../accounts/replies.js';
 import { visibleLeagues } from '../leagues/queries.js';
 import { mayScore } from './permissions.js';
 
-const crestOf = side => `(
-  select json_build_object('id', id, 'name', name, 'color', color, 'wins', wins, 'losses', losses, 'ties', ties, 'rank', rank)
-  from teams where id = g.${side}_team_id
-) as ${side}`;
+/** Returns SQL for the fields of `crestReply` as JSON. `row_to_json` takes less time than `json_build_object`. */
+export const buildCrestSql = teamIdColumn => `(
+  select row_to_json(crest) from (select id, name, color, wins, losses, ties, rank from teams where id = ${teamIdColumn}) crest
+)`;
 
 // One piece of SQL, since building twenty column references costs more than running the query.
 const GAME_COLUMNS = sql.raw(`
   g.id, g.league_id, l.name as league_name, l.sport, g.division_id, g.home_team_id, g.away_team_id, g.starts_at, g.ends_at,
   g.venue, g.status, g.status_reason, g.home_score, g.away_score, g.forfeited_by, g.is_playoff, g.is_championship,
-  g.version, ${SIDES.map(crestOf)}`);
+  g.version, ${SIDES.map(side => `${buildCrestSql(`g.${side}_team_id`)} as ${side}`)}`);
 
 /** The school's games as `g`, joined to their leagues as `l`, with the fields of `gameReply`. */
 export const selectGames = ctx =>

@@ -6,20 +6,9 @@ import { anyOf, updateMany } from '../../platform/database.js';
 import { findSport } from '../sports/queries.js';
 import { refreshStandings } from '../standings/refreshStandings.js';
 import { refreshLifetimeStats } from '../stats/refreshLifetimeStats.js';
-import { storeLineUps } from './lineUps.js';
+import { loadGamePlayers, saveGamePlayers } from './gamePlayers.js';
+import { addLineUps } from './lineUps.js';
 import { gamesChanged } from './tellPlayers.js';
-
-const DERIVED = [
-  'id',
-  'result',
-  'countedValues',
-  'points',
-  'fantasy',
-  'sportsmanship',
-  'leagueId',
-  'sport',
-  'startsAt',
-];
 
 const loadGames = (ctx, gameIds) =>
   ctx.db
@@ -34,29 +23,20 @@ const loadGames = (ctx, gameIds) =>
     .orderBy('g.startsAt')
     .execute();
 
-async function deriveLines(ctx, games) {
-  const stored = await ctx.db
-    .selectFrom('gamePlayers')
-    .selectAll()
-    .where('gameId', '=', anyOf(games.map(game => game.id)))
-    .execute();
-  const linesOf = groupBy(stored, 'gameId');
+async function deriveLines(ctx, games, enteredLines) {
+  const linesByGameId = groupBy(enteredLines, 'gameId');
   const sports = {};
   const lines = [];
   for (const game of games) {
     sports[game.sport] ??= await findSport(ctx, game.sport);
-    const { lines: own, ...sportsmanship } = settleLines(game, sports[game.sport], linesOf[game.id] ?? []);
-    lines.push(...own.map(line => ({ ...line, ...pick(game, 'leagueId', 'sport', 'startsAt') })));
+    const { lines: gameLines, ...sportsmanship } = settleLines(game, sports[game.sport], linesByGameId[game.id] ?? []);
+    lines.push(...gameLines.map(line => ({ ...line, ...pick(game, 'leagueId', 'sport', 'startsAt') })));
     Object.assign(game, sportsmanship, {
       lineUpStored: game.lineUpStored || isFinished(game),
       finishedAt: isFinished(game) ? (game.finishedAt ?? ctx.now) : null,
     });
   }
-  await updateMany(
-    ctx.db,
-    'gamePlayers',
-    lines.map(line => pick(line, DERIVED)),
-  );
+  await saveGamePlayers(ctx, lines);
   await updateMany(
     ctx.db,
     'games',
@@ -68,15 +48,14 @@ async function deriveLines(ctx, games) {
 /**
  * Brings everything that is derived from these games into line with what their rows now say. Every change to a result
  * ends here. The caller holds `lockPlay`. `quiet` is for results of long ago: listeners then tell nobody.
+ * `unsavedLines` replaces the games' stored `game_players` rows, so that each row is written once.
  */
-export async function settleGames(ctx, gameIds, { quiet = false } = {}) {
+export async function settleGames(ctx, gameIds, { quiet = false, unsavedLines } = {}) {
   const games = await loadGames(ctx, gameIds);
   if (!games.length) return;
-  await storeLineUps(
-    ctx,
-    games.filter(game => isFinished(game) && !game.lineUpStored),
-  );
-  const lines = await deriveLines(ctx, games);
+  const enteredLines = unsavedLines ?? (await loadGamePlayers(ctx, gameIds));
+  const newlyFinishedGames = games.filter(game => isFinished(game) && !game.lineUpStored);
+  const lines = await deriveLines(ctx, games, await addLineUps(ctx, newlyFinishedGames, enteredLines));
   const userIds = uniq(lines.map(line => line.userId).filter(Boolean));
 
   await refreshStandings(ctx, uniq(games.flatMap(game => [game.homeDivisionId, game.awayDivisionId]).filter(Boolean)));

@@ -1,55 +1,49 @@
 import { sql } from 'kysely';
-import { insertMany } from '../../platform/database.js';
+import differenceBy from 'lodash/differenceBy.js';
+import isEmpty from 'lodash/isEmpty.js';
 import { badInput } from '../../platform/errors.js';
 import { findSport } from '../sports/queries.js';
-import { teamIdsOf } from './queries.js';
+import { createGamePlayer, loadGamePlayers } from './gamePlayers.js';
 
-/**
- * The team of everyone who may appear in a game, by user id. Past members count, since an entry made offline can
- * arrive after the roster has changed.
- */
-export async function teamsByPlayer(ctx, game) {
+// Past members count, since an entry made offline can arrive after the roster has changed.
+async function loadTeamIdsByUserId(ctx, game, storedLines) {
   const members = await ctx.db
     .selectFrom('memberships')
     .select(['userId', 'teamId'])
-    .where('teamId', '=', sql`any(${teamIdsOf([game])})`)
+    .where('teamId', 'in', [game.homeTeamId, game.awayTeamId])
     .where('status', '!=', 'invited')
     .orderBy(sql`status = 'active'`)
     .execute();
-  const listed = await ctx.db
-    .selectFrom('gamePlayers')
-    .select(['userId', 'teamId'])
-    .where('gameId', '=', game.id)
-    .execute();
-  return new Map([...members, ...listed].map(({ userId, teamId }) => [userId, teamId]));
+  return new Map([...members, ...storedLines].map(({ userId, teamId }) => [userId, teamId]));
 }
 
-/** Replaces a game's stat lines and player ratings. Former players' lines stay as they are. */
-export async function saveStatLines(ctx, game, lines) {
-  const known = (await findSport(ctx, game.sport)).stats.map(stat => stat.key);
-  const unknown = lines.flatMap(line => Object.keys(line.values)).find(key => !known.includes(key));
-  if (unknown !== undefined) throw badInput('games.unknownStat', { stat: unknown.slice(0, 40) });
-  const teamOf = await teamsByPlayer(ctx, game);
-  if (lines.some(line => !teamOf.has(line.userId))) throw badInput('games.notInGame');
-  if (new Set(lines.map(line => line.userId)).size < lines.length) throw badInput('games.playerTwice');
+/** The team id of everyone who may appear in `game`, by user id. */
+export const teamsByPlayer = async (ctx, game) => loadTeamIdsByUserId(ctx, game, await loadGamePlayers(ctx, [game.id]));
 
-  await ctx.db
-    .updateTable('gamePlayers')
-    .set({ statValues: null, rating: null })
-    .where('gameId', '=', game.id)
-    .where('userId', 'is not', null)
-    .execute();
-  await insertMany(
-    ctx.db,
-    'gamePlayers',
-    lines.map(({ userId, values, sportsmanship }) => ({
-      schoolId: ctx.schoolId,
-      gameId: game.id,
-      teamId: teamOf.get(userId),
-      userId,
-      statValues: Object.keys(values).length ? values : null,
-      rating: sportsmanship ?? null,
-    })),
-    sql`on conflict (game_id, user_id) do update set stat_values = excluded.stat_values, rating = excluded.rating`,
+async function assertKnownStats(ctx, game, statLines) {
+  const knownKeys = (await findSport(ctx, game.sport)).stats.map(stat => stat.key);
+  const unknownKey = statLines.flatMap(line => Object.keys(line.values)).find(key => !knownKeys.includes(key));
+  if (unknownKey !== undefined) throw badInput('games.unknownStat', { stat: unknownKey.slice(0, 40) });
+}
+
+/**
+ * Returns the `game_players` rows of `game`, unsaved, with their stats and ratings replaced by `statLines`. The rows of
+ * deleted accounts are unchanged.
+ */
+export async function applyStatLines(ctx, game, statLines) {
+  await assertKnownStats(ctx, game, statLines);
+  const storedLines = await loadGamePlayers(ctx, [game.id]);
+  const teamIdsByUserId = await loadTeamIdsByUserId(ctx, game, storedLines);
+  if (statLines.some(line => !teamIdsByUserId.has(line.userId))) throw badInput('games.notInGame');
+  const statLinesByUserId = new Map(statLines.map(line => [line.userId, line]));
+  if (statLinesByUserId.size < statLines.length) throw badInput('games.playerTwice');
+
+  const newLines = differenceBy(statLines, storedLines, 'userId').map(({ userId }) =>
+    createGamePlayer(ctx, { gameId: game.id, teamId: teamIdsByUserId.get(userId), userId }),
   );
+  return [...storedLines, ...newLines].map(line => {
+    if (!line.userId) return line;
+    const { values, sportsmanship = null } = statLinesByUserId.get(line.userId) ?? {};
+    return { ...line, statValues: isEmpty(values) ? null : values, rating: sportsmanship };
+  });
 }

@@ -49,6 +49,38 @@ test('a correction replaces a cached ranking', async () => {
   assert.deepEqual(await loadRows(campus.admin, 'metric=wins'), ['1 Cam 1', '1 Dee 1']);
 });
 
+test('a final merges its players into a cached ranking', async () => {
+  const { campus, league } = await createPlayedGame();
+  const player = await campus.student({ displayName: 'Eli Ebert' });
+  const game = await campus.game(await campus.team(league, { players: [player] }), await campus.team(league));
+  await loadRows(campus.admin, 'stat=points');
+  await campus.final(game, 10, 0, { stats: [{ userId: player.id, values: { points: 10 } }] });
+  const expectedRows = ['1 Ana 12', '2 Eli 10', '3 Ben 9', '3 Cam 9', '5 Dee 4'];
+  assert.deepEqual(await loadRows(campus.admin, 'stat=points'), expectedRows);
+});
+
+test('a correction replaces a cached ranking when the list of changed users is full', async () => {
+  const { campus, game } = await createPlayedGame();
+  const changedUserIds = Array(2000).fill(campus.admin.id);
+  await server.db
+    .updateTable('rankingVersions')
+    .set({ changedUserIds })
+    .where('schoolId', '=', campus.school.id)
+    .execute();
+  await loadRows(campus.admin, 'metric=wins');
+  await campus.final(game, 13, 21);
+  assert.deepEqual(await loadRows(campus.admin, 'metric=wins'), ['1 Cam 1', '1 Dee 1']);
+});
+
+test('a correct pick by a user who did not play enters a cached picks table', async () => {
+  const { campus, home, away } = await createPlayedGame();
+  const [picker, game] = [await campus.student(), await campus.game(away, home)];
+  await picker.put(`/games/${game.id}/pick`, { teamId: away.id });
+  await picker.get('/picks/table');
+  await campus.final(game, 2, 1);
+  assert.ok((await picker.get('/picks/table')).items.some(entry => entry.userId === picker.id));
+});
+
 test('league, sport and season each restrict the games that count', async () => {
   const { campus, league, players } = await createPlayedGame();
   const soccer = await campus.league({ sport: 'soccer', season: 'Fall' });

@@ -1,14 +1,11 @@
 import { isCalledOff } from '@pinnie/rules/games';
 import { CompiledQuery } from 'kysely';
+import { buildCrestSql } from '../games/queries.js';
 
 const UPCOMING_LIMIT = 5;
 const CALLED_OFF_LIMIT = 10;
 const UNVOTED_LIMIT = 2;
 const ISO_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
-
-const buildCrestSql = column => `(
-  select row_to_json(crest) from (select id, name, color, wins, losses, ties, rank from teams where id = ${column}) crest
-)`;
 
 // JSON would otherwise carry the session's UTC offset, unlike every other time in the API.
 const buildTimesSql = alias => `

@@ -12,7 +12,7 @@ export async function queueResultAlerts(ctx, gameIds) {
     sql`
       insert into result_alerts (school_id, game_id)
       select school_id, id from games g
-      where id = any(${gameIds}) and exists (select from team_follows where team_id in (g.home_team_id, g.away_team_id))
+      where id = ${anyOf(gameIds)} and exists (select from team_follows where team_id in (g.home_team_id, g.away_team_id))
       on conflict (game_id) do update set is_pending = true
       returning game_id`,
   );

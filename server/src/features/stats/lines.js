@@ -1,6 +1,6 @@
 import { otherSide, resultFor } from '@pinnie/rules/games';
 import { sql } from 'kysely';
-import { rowsOf } from '../../platform/database.js';
+import { anyOf, rowsOf } from '../../platform/database.js';
 
 function addTeamResult(line) {
   line.teamResult = resultFor(line, line.side);
@@ -35,7 +35,7 @@ async function loadLines(ctx, condition) {
 }
 
 /** The lines of these users, oldest first. `rules/src/awards/lines.js` describes a line. */
-export const loadPlayerLines = (ctx, userIds) => loadLines(ctx, sql`p.user_id = any(${userIds})`);
+export const loadPlayerLines = (ctx, userIds) => loadLines(ctx, sql`p.user_id = ${anyOf(userIds)}`);
 
 /** The lines of these leagues, oldest first, without those of deleted accounts. */
 export const loadLeagueLines = (ctx, leagueIds) =>

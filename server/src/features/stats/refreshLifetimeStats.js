@@ -1,6 +1,6 @@
 import { sumLines } from '@pinnie/rules/stats';
 import groupBy from 'lodash/groupBy.js';
-import { anyOf, insertMany } from '../../platform/database.js';
+import { anyOf, upsertMany } from '../../platform/database.js';
 
 /** Recomputes these players' lifetime stats in these sports from their games. */
 export async function refreshLifetimeStats(ctx, userIds, sports) {
@@ -15,8 +15,9 @@ export async function refreshLifetimeStats(ctx, userIds, sports) {
     .execute();
   const lineGroups = Object.values(groupBy(lines, line => line.userId + line.sport));
 
-  await db.deleteFrom('lifetimeStats').where(matchesPlayers).execute();
-  await insertMany(
+  const hasGroupWithoutGames = lineGroups.length < userIds.length * sports.length;
+  if (hasGroupWithoutGames) await db.deleteFrom('lifetimeStats').where(matchesPlayers).execute();
+  await upsertMany(
     db,
     'lifetimeStats',
     lineGroups.map(playerLines => ({
@@ -26,5 +27,6 @@ export async function refreshLifetimeStats(ctx, userIds, sports) {
       ...sumLines(playerLines),
       updatedAt: ctx.now,
     })),
+    { keyFields: ['userId', 'schoolId', 'sport'] },
   );
 }
