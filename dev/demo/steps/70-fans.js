@@ -2,7 +2,6 @@ import { POLL_MINUTES } from '@pinnie/rules/stories';
 import { DAY_MS, addMinutes } from '@pinnie/rules/time';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
-import { invalidateRankings } from '../../../server/src/features/leaderboards/rankings.js';
 import { gradePicks } from '../../../server/src/features/picks/gradePicks.js';
 import { countClosedPolls } from '../../../server/src/features/stories/polls.js';
 import { anyOf, insertMany } from '../../../server/src/platform/database.js';
@@ -27,7 +26,6 @@ async function addPicks(ctx, { random, maya }, fans, games) {
   });
   await insertMany(ctx.db, 'picks', picks);
   await gradePicks(ctx, games);
-  await invalidateRankings(ctx);
 }
 
 async function addVotes(ctx, { random, maya }, games) {
