@@ -19,7 +19,8 @@ function impliedStatus(game, change) {
 
 function objection(game, next, change) {
   const isPlayed = ['in_progress', 'final', 'forfeit'].includes(next.status);
-  if (isCalledOff(game) && (isPlayed || hasScore(change))) return 'calledOff';
+  const changesScore = next.homeScore !== (game.homeScore ?? null) || next.awayScore !== (game.awayScore ?? null);
+  if (isCalledOff(game) && (isPlayed || hasScore(change) || changesScore)) return 'calledOff';
   if (next.status !== game.status && !MOVES[game.status]?.includes(next.status)) return 'badMove';
   if (game.status === 'postponed' && next.status === 'scheduled' && change.startsAt == null) return 'needsNewTime';
   if (isPlayed && !(game.homeTeamId && game.awayTeamId)) return 'teamsUnknown';

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import escapeRegExp from 'lodash/escapeRegExp.js';
 import { containing } from '../../platform/database.js';
 import { noSession } from '../../platform/errors.js';
 import { endSessions } from '../../platform/sessions.js';
@@ -9,13 +10,14 @@ import { leaveSchool } from '../schools/joinSchool.js';
  * The keys stay, so a repeated write still takes effect only once.
  */
 function scrubStoredReplies(ctx, user) {
-  const patterns = [user.id, user.email, user.displayName].map(value => containing(JSON.stringify(value).slice(1, -1)));
+  const identifiers = [user.id, user.email, user.displayName].map(value => JSON.stringify(value).slice(1, -1));
+  const wholeWordPattern = `(?<![[:alnum:]])(${identifiers.map(escapeRegExp).join('|')})(?![[:alnum:]])`;
   return sql`
     update idempotency_keys k set reply = (
       select coalesce(json_object_agg(field.key, field.value), '{}')::text from json_each(k.reply::json) field
-      where not field.value::text like any(${patterns})
+      where field.value::text !~ ${wholeWordPattern}
     )
-    where k.reply like any(${patterns}) and k.user_id in (
+    where k.reply like any(${identifiers.map(containing)}) and k.user_id in (
       select peer.user_id from enrollments own join enrollments peer using (school_id) where own.user_id = ${user.id}
     )`.execute(ctx.db);
 }

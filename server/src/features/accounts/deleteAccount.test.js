@@ -104,3 +104,13 @@ test("another user's idempotency key still replays after its reply is scrubbed",
   const replay = await joinTeam();
   assert.deepEqual([replay.id, replay.members], [home.id, undefined]);
 });
+
+test('a stored reply keeps a field that has the deleted name only inside a longer word', async () => {
+  const campus = await server.campus();
+  const [user, captain] = [await campus.student({ displayName: 'Al' }), await campus.student()];
+  const fields = { divisionId: (await campus.league()).divisionId, name: 'Alpha Dogs' };
+  const createTeam = () => captain.post('/teams', fields, { 'idempotency-key': 'create' });
+  const expected = await createTeam();
+  await user.delete('/me');
+  assert.deepEqual(await createTeam(), expected);
+});

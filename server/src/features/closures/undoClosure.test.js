@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { dayOf } from '@pinnie/rules/time';
 import { createGameDay } from '../../../../test/support/closures.js';
 import { createBookedClass } from '../../../../test/support/fitness.js';
+import { createPlayoffs, getLeagueStatus } from '../../../../test/support/leagues.js';
 import { getInboxTitles } from '../../../../test/support/notices.js';
 import { serverForTests } from '../../../../test/support/serverForTests.js';
 
@@ -70,4 +72,41 @@ test('a second undo is a 409', async () => {
   const { admin, callOff } = await createGameDay(await server.campus());
   const closure = await undoClosure(admin, await callOff());
   assert.equal((await admin.send('POST', `/closures/${closure.id}/undo`)).status, 409);
+});
+
+test('undo leaves a game cancelled when its league was closed meanwhile', async () => {
+  const { admin, league, game, callOff, loadGame } = await createGameDay(await server.campus());
+  const closure = await callOff({ status: 'cancelled' });
+  await admin.post(`/leagues/${league.id}/status`, { action: 'close' });
+  await undoClosure(admin, closure);
+  assert.equal((await loadGame(game)).status, 'cancelled');
+});
+
+test('undo forfeits the game of a team that withdrew meanwhile', async () => {
+  const { admin, home, game, callOff, loadGame } = await createGameDay(await server.campus());
+  const closure = await callOff({ status: 'cancelled' });
+  await home.captain.post(`/teams/${home.id}/withdraw`);
+  await undoClosure(admin, closure);
+  assert.equal((await loadGame(game)).forfeitedBy, 'home');
+});
+
+test('undo does not restore a final to before its rescheduled semifinal', async () => {
+  const campus = await server.campus();
+  const { admin } = campus;
+  const [semifinal, , final] = (await createPlayoffs(campus, 4)).games;
+  const date = dayOf(final.startsAt, campus.school.timezone);
+  const closure = await admin.post('/closures', { date, status: 'postponed', reason: 'Lightning' });
+  await admin.patch(`/games/${semifinal.id}`, { startsAt: campus.inDays(40) });
+  await undoClosure(admin, closure);
+  assert.equal((await admin.get(`/games/${final.id}`)).status, 'postponed');
+});
+
+test('undo reopens a league that completed while one of its championships was cancelled', async () => {
+  const { campus, admin, league, home, away, callOff, getInstant } = await createGameDay(await server.campus());
+  await campus.game(home, away, { isChampionship: true, startsAt: getInstant('21:00') });
+  const otherChampionship = await campus.game(home, away, { isChampionship: true, startsAt: campus.inDays(9) });
+  const closure = await callOff({ status: 'cancelled' });
+  await campus.final(otherChampionship, 2, 1);
+  await undoClosure(admin, closure);
+  assert.equal(await getLeagueStatus(campus, league), 'active');
 });

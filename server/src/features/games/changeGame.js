@@ -2,6 +2,7 @@ import { isCalledOff, isFinished, judgeScoreWrite, reviseGame, touchesScore, ven
 import { MINUTE_MS } from '@pinnie/rules/time';
 import { againstRule, badInput, firstOr404, notAllowed } from '../../platform/errors.js';
 import { lockPlay } from '../standings/refreshStandings.js';
+import { saveFormerStatLines, splitFormerPlayers } from './formerPlayers.js';
 import { saveGamePlayers } from './gamePlayers.js';
 import { logGame } from './logGame.js';
 import { mayScore } from './permissions.js';
@@ -12,6 +13,7 @@ import { applyStatLines } from './statLines.js';
 import { gamesChanged, tellPlayers } from './tellPlayers.js';
 
 const INCOMPLETE = ['needsScore', 'needsForfeiter'];
+const ADMIN_ONLY_FIELDS = ['startsAt', 'venue', 'reason'];
 
 /** Takes the school's turn to write, and gives a game with the score write that stands. */
 export async function holdGame(ctx, id) {
@@ -32,9 +34,11 @@ export const saveGame = (ctx, game, columns) =>
 
 async function assertMayChange(ctx, game, change) {
   if (ctx.isAdmin) return;
-  const reschedules =
-    change.startsAt !== undefined || change.venue !== undefined || isCalledOff(change) || change.status === 'scheduled';
-  if (reschedules || !touchesScore(change) || !(await mayScore(ctx, game))) throw notAllowed('games.notYourGame');
+  const isAdminOnly =
+    ADMIN_ONLY_FIELDS.some(field => change[field] !== undefined) ||
+    isCalledOff(change) ||
+    change.status === 'scheduled';
+  if (isAdminOnly || !touchesScore(change) || !(await mayScore(ctx, game))) throw notAllowed('games.notYourGame');
 }
 
 /** Judges a score write and keeps it in the game's history, whether it wins or not. */
@@ -83,9 +87,11 @@ export async function applyChange(ctx, game, change) {
   const { next, refusal } = reviseGame(game, change);
   // A running score that arrives after the final is a conflict that the final wins, not an error to hold a queue up.
   const isLateRunningScore = change.status === 'in_progress' && isFinished(game);
+  const { currentEntries, formerEntries } = await splitFormerPlayers(ctx, game, change.stats);
+  const stats = change.stats && currentEntries;
   const verdict =
     touchesScore(change) && (!refusal || isLateRunningScore)
-      ? await recordScoreWrite(ctx, game, { ...change, ...next })
+      ? await recordScoreWrite(ctx, game, { ...change, ...next, stats })
       : null;
   if (verdict && !verdict.wins) {
     ctx.changed(`game:${game.id}`);
@@ -104,7 +110,8 @@ export async function applyChange(ctx, game, change) {
   const statusReason = change.reason || (next.status === game.status ? game.statusReason : null);
   await saveGame(ctx, game, { ...next, ...slot, ...verdict?.columns, statusReason });
   if (takesSlot) await ctx.announce('gamesMoved', { games: [{ ...game, ...next, ...slot }] });
-  const unsavedLines = change.stats && (await applyStatLines(ctx, game, change.stats));
+  if (formerEntries.length) await saveFormerStatLines(ctx, game, formerEntries);
+  const unsavedLines = stats && (await applyStatLines(ctx, game, stats));
   if (isFinished(next)) await settleGames(ctx, [game.id], { unsavedLines });
   else if (unsavedLines) await saveGamePlayers(ctx, unsavedLines);
 

@@ -1,7 +1,7 @@
 import { sideOf } from '@pinnie/rules/games';
 import groupBy from 'lodash/groupBy.js';
 import { anyOf } from '../../platform/database.js';
-import { suspendedAmong } from '../players/suspended.js';
+import { loadSuspensionCheck } from '../players/suspended.js';
 import { activeMembers } from '../teams/queries.js';
 import { createGamePlayer } from './gamePlayers.js';
 import { teamIdsOf } from './queries.js';
@@ -15,7 +15,7 @@ const getLineKey = ({ id, gameId, userId }) => (userId ? gameId + userId : id);
 export async function addLineUps(ctx, games, lines) {
   if (!games.length) return lines;
   const members = await activeMembers(ctx, teamIdsOf(games));
-  const suspendedUserIds = await suspendedAmong(
+  const isSuspended = await loadSuspensionCheck(
     ctx,
     members.map(member => member.userId),
   );
@@ -32,7 +32,7 @@ export async function addLineUps(ctx, games, lines) {
         teamId,
         onRoster: true,
         wasCaptain: isCaptain,
-        byDefault: !checkedInSides.has(game.id + teamId) && !suspendedUserIds.has(userId),
+        byDefault: !checkedInSides.has(game.id + teamId) && !isSuspended(userId, game),
       });
     }
   }

@@ -19,6 +19,8 @@ export async function reopenGame(ctx, id) {
   await settleGames(ctx, [id]);
 
   const after = await loadGame(ctx, id);
+  // Settling records a bracket's walkover again.
+  if (isFinished(after)) throw againstRule('games.walkoverStands');
   if (status === 'scheduled' && game.status !== 'final' && after.startsAt > ctx.now)
     await tellPlayers(ctx, [after], 'restored');
   await logGame(ctx, 'reopened', after);

@@ -1,5 +1,5 @@
 import { SIDES, tidyVenue, venueKey } from '@pinnie/rules/games';
-import { addMinutes } from '@pinnie/rules/time';
+import { DAY_MS, MINUTE_MS, addMinutes } from '@pinnie/rules/time';
 import { againstRule } from '../../platform/errors.js';
 import { wordsFor } from '../../platform/language.js';
 import { selectGames, teamIdsOf } from './queries.js';
@@ -38,4 +38,12 @@ export async function findClash(ctx, game) {
 export async function assertSlotFree(ctx, game) {
   const clash = await findClash(ctx, game);
   if (clash) throw clash;
+}
+
+/** A forfeit occupies a slot, and the game's own may be taken. Returns one without a venue, whole days earlier if needed. */
+export async function findForfeitSlot(ctx, game) {
+  const durationMinutes = (game.endsAt - game.startsAt) / MINUTE_MS;
+  let slot = slotColumns(game.startsAt, durationMinutes, '');
+  while (await findClash(ctx, { ...game, ...slot })) slot = slotColumns(slot.startsAt - DAY_MS, durationMinutes, '');
+  return slot;
 }

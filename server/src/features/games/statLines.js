@@ -20,7 +20,7 @@ async function loadTeamIdsByUserId(ctx, game, storedLines) {
 /** The team id of everyone who may appear in `game`, by user id. */
 export const teamsByPlayer = async (ctx, game) => loadTeamIdsByUserId(ctx, game, await loadGamePlayers(ctx, [game.id]));
 
-async function assertKnownStats(ctx, game, statLines) {
+export async function assertKnownStats(ctx, game, statLines) {
   const knownKeys = (await findSport(ctx, game.sport)).stats.map(stat => stat.key);
   const unknownKey = statLines.flatMap(line => Object.keys(line.values)).find(key => !knownKeys.includes(key));
   if (unknownKey !== undefined) throw badInput('games.unknownStat', { stat: unknownKey.slice(0, 40) });

@@ -8,6 +8,7 @@ export default {
   notAForfeit: 'Only a forfeit names who forfeited',
   needsScore: 'A final game needs both scores',
   playoffLevel: 'A playoff game cannot end level',
+  walkoverStands: 'One side of this playoff game has withdrawn or has no team, so it stays a forfeit',
   cannotReopen: 'Only a final, forfeit or cancelled game can be reopened',
   cannotSuspend: 'Only a game in progress can be suspended',
   notYourGame: 'You can only keep score in your assigned leagues, and not in your own games',

@@ -9,6 +9,7 @@ export default {
   notAForfeit: 'Solo una incomparecencia indica quién no se presentó',
   needsScore: 'Un partido finalizado necesita los dos marcadores',
   playoffLevel: 'Un partido de eliminatoria no puede acabar en empate',
+  walkoverStands: 'Un lado de este partido de playoffs se retiró o no tiene equipo, así que sigue como incomparecencia',
   cannotReopen: 'Solo se puede reabrir un partido finalizado, cancelado o con incomparecencia',
   cannotSuspend: 'Solo se puede interrumpir un partido en curso',
   notYourGame: 'Solo puedes anotar en tus ligas asignadas, y nunca en tus propios partidos',

@@ -10,10 +10,6 @@ export default {
     if (leagueIds.length) await refreshCup(ctx, leagueIds);
   },
 
-  async leagueChanged(ctx, { league, previous }) {
-    if (league.isGroupLeague !== previous.isGroupLeague) await refreshCup(ctx, [league.id]);
-  },
-
   // A team's first member joins when the team is created, which adds a pending affiliation.
   memberJoined(ctx, { league }) {
     if (league.isGroupLeague) ctx.changed('staff:counts');

@@ -103,3 +103,10 @@ test('an ejection from a game that the player is not in is rejected', async () =
   const { game } = await campus.matchup();
   await assert.rejects(ejectPlayer({ gameId: game.id }), /400 This player is on neither team/);
 });
+
+test('the ejection of a player who changed school is no longer a task', async () => {
+  const { campus, player, ejectPlayer } = await createFixture();
+  await ejectPlayer();
+  await player.patch('/me', { schoolId: (await server.campus()).school.id });
+  assert.deepEqual((await campus.admin.get('/admin/tasks')).items, []);
+});

@@ -11,3 +11,16 @@ export async function suspendedAmong(ctx, userIds) {
     .execute();
   return new Set(rows.map(row => row.userId));
 }
+
+/** Returns `isSuspended(userId, game)` for `userIds`: true if they are suspended now, or were at `game.startsAt`. */
+export async function loadSuspensionCheck(ctx, userIds) {
+  const suspensions = await ctx.db
+    .selectFrom('suspensions')
+    .select(['userId', 'startsAt', 'endsAt'])
+    .where('userId', '=', anyOf(userIds))
+    .where('schoolId', '=', ctx.schoolId)
+    .execute();
+  const isSuspendedAt = (userId, instant) =>
+    suspensions.some(row => row.userId === userId && row.startsAt <= instant && (!row.endsAt || row.endsAt > instant));
+  return (userId, game) => isSuspendedAt(userId, ctx.now) || isSuspendedAt(userId, game.startsAt);
+}

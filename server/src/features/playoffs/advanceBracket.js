@@ -13,7 +13,7 @@ import { saveGame } from '../games/changeGame.js';
 import { resetLineUps } from '../games/lineUps.js';
 import { teamIdsOf } from '../games/queries.js';
 import { settleGames } from '../games/settleGames.js';
-import { findClash } from '../games/slots.js';
+import { findClash, findForfeitSlot } from '../games/slots.js';
 import { gamesChanged } from '../games/tellPlayers.js';
 import { notifyEntrants, notifyRemovedTeams } from './notifications.js';
 import { loadBrackets } from './queries.js';
@@ -40,7 +40,8 @@ async function findStatusColumns(ctx, { game, absentSide }, teamIds) {
   const hasClash = Boolean(await findClash(ctx, { ...game, ...teamIds }));
   // A clash must not stop the earlier round's result from being saved.
   if (!absentSide) return { status: hasClash ? 'postponed' : 'scheduled', forfeitedBy: null };
-  return { status: 'forfeit', forfeitedBy: absentSide, ...(hasClash && { venue: '', venueKey: null }) };
+  const slot = hasClash ? await findForfeitSlot(ctx, { ...game, ...teamIds }) : {};
+  return { status: 'forfeit', forfeitedBy: absentSide, ...slot };
 }
 
 async function updateMatchGame(ctx, match) {

@@ -174,3 +174,26 @@ test('a division still in its regular season keeps the league from completing', 
   await campus.final((await publishBracket(campus, eastTeams)).games[0], 2, 1);
   assert.equal(await getLeagueStatus(campus, league), 'playoffs');
 });
+
+test('a forfeit of a withdrawn team cannot be reopened in a bracket', async () => {
+  const { teams, games } = await createPlayoffs(campus, 4);
+  await withdrawTeam(teams[0]);
+  const { status, body } = await admin.send('POST', `/games/${games[0].id}/reopen`);
+  assert.deepEqual([status, body.code], [409, 'games.walkoverStands']);
+});
+
+test('deleting a bracket takes back the wins that a withdrawal gave', async () => {
+  const { teams, bracketId } = await createPlayoffs(campus, 4);
+  await withdrawTeam(teams[0]);
+  await admin.delete(`/brackets/${bracketId}`);
+  assert.deepEqual((await teams[3].captain.get('/me/stats')).items, []);
+});
+
+test('a walkover is recorded when the advancing team already plays at that time', async () => {
+  const { league, teams, games } = await createPlayoffs(campus, 3);
+  const [semifinal, final] = games;
+  await campus.game(teams[1], await campus.team(league), { startsAt: final.startsAt, venue: '' });
+  await withdrawTeam(teams[0]);
+  await campus.final(semifinal, 2, 1);
+  assert.equal(await describeGame(final), 'Seed 1 vs Seed 2, forfeit');
+});

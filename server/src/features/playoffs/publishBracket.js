@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { sideOf } from '@pinnie/rules/games';
 import { countRounds, getMatchTeamIds, hasEnteredResult, resolveBracket } from '@pinnie/rules/playoffs';
 import { anyOf, insertMany } from '../../platform/database.js';
 import { againstRule, firstOr404 } from '../../platform/errors.js';
 import { logChange } from '../changeLog/logChange.js';
 import { teamIdsOf } from '../games/queries.js';
+import { settleGames } from '../games/settleGames.js';
 import { slotColumns } from '../games/slots.js';
 import { gamesChanged } from '../games/tellPlayers.js';
 import { findUnfinishedStatus, syncLeagueCompletion } from '../leagues/completion.js';
@@ -63,25 +65,42 @@ export async function publishBracket(ctx, leagueId, request, { quiet = false } =
   return bracket;
 }
 
-/** Deletes a bracket and its games, provided that none has a result. */
+/** Whether `game` is a forfeit that staff cannot reopen, because one of its teams has withdrawn. */
+const isWithdrawalForfeit = (game, seeds) =>
+  game.status === 'forfeit' && seeds.some(team => team.isWithdrawn && sideOf(game, team.id));
+
+/** Cancels the forfeits among `games`, which removes the stats, awards and cup points derived from them. */
+async function cancelForfeits(ctx, games) {
+  const gameIds = games.filter(game => game.status === 'forfeit').map(game => game.id);
+  await ctx.db
+    .updateTable('games')
+    .set({ status: 'cancelled', forfeitedBy: null })
+    .where('id', '=', anyOf(gameIds))
+    .execute();
+  await settleGames(ctx, gameIds, { quiet: true });
+}
+
+/** Deletes a bracket and its games, provided that every result follows from a withdrawal. */
 export async function deleteBracket(ctx, id) {
   await lockPlay(ctx);
   const { leagueId } = await firstOr404(
     ctx.db.selectFrom('brackets').select('leagueId').where('schoolId', '=', ctx.schoolId).where('id', '=', id),
   );
-  const league = await leagueRow(ctx, leagueId);
-  const { games } = await loadBracket(ctx, leagueId, id);
-  if (games.some(game => game.isWalkover || hasEnteredResult(game))) throw againstRule('playoffs.hasResults');
+  const { games, seeds } = await loadBracket(ctx, leagueId, id);
+  if (games.some(game => hasEnteredResult(game) && !isWithdrawalForfeit(game, seeds)))
+    throw againstRule('playoffs.hasResults');
 
   const expectedGames = games.filter(game => game.status !== 'cancelled');
   const link = `/leagues/${leagueId}`;
   await notifyRemovedTeams(ctx, teamIdsOf(expectedGames), 'playoffs.notices.deleted', leagueId);
   await ctx.db.deleteFrom('brackets').where('id', '=', id).execute();
+  await cancelForfeits(ctx, games);
   await ctx.db
     .deleteFrom('games')
     .where('id', '=', anyOf(games.map(game => game.id)))
     .execute();
 
+  const league = await leagueRow(ctx, leagueId);
   if (league.status === 'playoffs') await setLeagueStatus(ctx, league, await findUnfinishedStatus(ctx, leagueId));
   await syncLeagueCompletion(ctx, [leagueId]);
   await logChange(ctx, 'playoffs.log.deleted', { league: league.name }, { link });

@@ -112,3 +112,11 @@ test("a team's join requests are hidden from other students", async () => {
   await requestToJoin(home, await campus.student());
   assert.deepEqual((await away.captain.get(`/teams/${home.id}/pending-players`)).requests, []);
 });
+
+test("a withdrawn team is not in an invited player's team history", async () => {
+  const { home } = await campus.matchup();
+  const student = await campus.student();
+  await invitePlayer(home, student);
+  await home.captain.post(`/teams/${home.id}/withdraw`);
+  assert.deepEqual((await campus.admin.get(`/players/${student.id}`)).teams, []);
+});

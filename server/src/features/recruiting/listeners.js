@@ -19,6 +19,7 @@ export default {
   memberJoined: (ctx, { league, userId }) => clearRecruiting(ctx, { leagueId: league.id, userId }),
   leavingSchool: (ctx, { userId }) => clearRecruiting(ctx, { schoolId: ctx.schoolId, userId }),
   async teamRemoved(ctx, { teamId }) {
-    if (teamId) await ctx.db.deleteFrom('joinRequests').where('teamId', '=', teamId).execute();
+    await ctx.db.deleteFrom('joinRequests').where('teamId', '=', teamId).execute();
+    await deleteInvitations(ctx, { teamId });
   },
 };

@@ -152,3 +152,13 @@ test('a captain has one waitlist entry in a league', async () => {
     /409 You are already on a waitlist/,
   );
 });
+
+test('a team of an archived group cannot join a waitlist', async () => {
+  const league = await campus.league({ isGroupLeague: true, divisions: [{ name: 'First', maxTeams: 1 }] });
+  const { id: groupId } = await admin.post('/groups', { name: 'Sigma Chi', kind: 'greek' });
+  await campus.team(league, { groupId });
+  await admin.patch(`/groups/${groupId}`, { isArchived: true });
+  const student = await campus.student();
+  const { status } = await student.send('POST', `/divisions/${league.divisionId}/waitlist`, { name: 'Owls', groupId });
+  assert.equal(status, 404);
+});

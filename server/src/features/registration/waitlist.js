@@ -1,25 +1,21 @@
 import { isRegistrationOpen } from '@pinnie/rules/leagues';
 import { MAX_WAITLIST_LENGTH } from '@pinnie/rules/registration';
 import { fold } from '@pinnie/rules/text';
-import { againstRule, badInput, firstOr404, notAllowed } from '../../platform/errors.js';
+import { againstRule, firstOr404, notAllowed } from '../../platform/errors.js';
 import { logChange } from '../changeLog/logChange.js';
 import { divisionRow, leagueRow, loadLeague } from '../leagues/queries.js';
 import { notify } from '../notices/notify.js';
 import { lockPlay } from '../standings/refreshStandings.js';
+import { resolveGroupId } from '../teams/createTeam.js';
 import { isTeamNameTaken } from './promoteWaitlist.js';
 import { findMyWaitlistEntry, selectWaitlist } from './queries.js';
 
-async function assertCanJoinWaitlist(ctx, league, divisionId, { name, groupId }) {
+async function assertCanJoinWaitlist(ctx, league, divisionId, { name }) {
   const division = league.divisions.find(({ id }) => id === divisionId);
   if (!isRegistrationOpen(league, ctx.now)) throw againstRule('teams.registrationClosed');
   if (league.myTeamId) throw againstRule('teams.alreadyInLeague');
   if (division.teamCount < division.maxTeams) throw againstRule('registration.divisionHasRoom');
   if (await isTeamNameTaken(ctx, league.id, name)) throw againstRule('teams.nameTaken', { field: 'name' });
-  if (!league.isGroupLeague) return;
-  if (!groupId) throw badInput('teams.needsGroup', { field: 'groupId' });
-  await firstOr404(
-    ctx.db.selectFrom('groups').select('id').where('schoolId', '=', ctx.schoolId).where('id', '=', groupId),
-  );
 }
 
 export async function joinWaitlist(ctx, divisionId, team) {
@@ -36,7 +32,7 @@ export async function joinWaitlist(ctx, divisionId, team) {
       name: team.name,
       searchName: fold(team.name),
       color: team.color,
-      groupId: league.isGroupLeague ? team.groupId : null,
+      groupId: await resolveGroupId(ctx, league, team.groupId),
       createdAt: ctx.now,
     })
     .execute();

@@ -1,37 +1,37 @@
 import { isFinished, sideOf } from '@pinnie/rules/games';
 import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
-import { anyOf, insertMany, updateMany } from '../../platform/database.js';
+import { insertMany, updateMany } from '../../platform/database.js';
 import { badInput, notFound } from '../../platform/errors.js';
 import { findByEmail } from '../accounts/queries.js';
 import { logChange } from '../changeLog/logChange.js';
 import { holdGame, saveGame } from '../games/changeGame.js';
+import { splitFormerPlayers } from '../games/formerPlayers.js';
 import { assertMayScore } from '../games/permissions.js';
 import { settleGames } from '../games/settleGames.js';
 import { teamsByPlayer } from '../games/statLines.js';
 import { gamesChanged, matchupOf } from '../games/tellPlayers.js';
-import { suspendedAmong } from '../players/suspended.js';
+import { loadSuspensionCheck } from '../players/suspended.js';
 import { addMember } from '../teams/roster.js';
 import { addPlayers } from './scoresheets.js';
 
 /** A check-in can arrive after the final. The default line-up then applies only to a team with no check-ins. */
-async function refreshDefaultLineUps(ctx, gameId, teamIds) {
+async function refreshDefaultLineUps(ctx, game, isCheckInSubject) {
   const players = await ctx.db
     .selectFrom('gamePlayers')
     .select(['id', 'teamId', 'userId', 'checkedIn', 'onRoster', 'byDefault'])
-    .where('gameId', '=', gameId)
-    .where('teamId', '=', anyOf(teamIds))
-    .where('userId', 'is not', null)
+    .where('gameId', '=', game.id)
     .execute();
-  const storedRoster = players.filter(player => player.onRoster);
+  const changedTeamIds = players.filter(isCheckInSubject).map(player => player.teamId);
+  const storedRoster = players.filter(player => player.onRoster && changedTeamIds.includes(player.teamId));
   if (storedRoster.length === 0) return;
 
   const rosterIds = storedRoster.map(player => player.userId);
-  const suspendedIds = await suspendedAmong(ctx, rosterIds);
+  const isSuspended = await loadSuspensionCheck(ctx, rosterIds);
   const teamsWithCheckIns = new Set(players.filter(player => player.checkedIn).map(player => player.teamId));
   const rows = storedRoster.map(({ id, teamId, userId, byDefault }) => ({
     id,
-    byDefault: !teamsWithCheckIns.has(teamId) && (byDefault || !suspendedIds.has(userId)),
+    byDefault: !teamsWithCheckIns.has(teamId) && (byDefault || !isSuspended(userId, game)),
   }));
   await updateMany(ctx.db, 'gamePlayers', rows);
 }
@@ -48,21 +48,26 @@ async function logUnclearedCheckIns(ctx, game, checkIns) {
 }
 
 async function saveCheckIns(ctx, game, checkIns) {
+  const userIds = checkIns.map(({ userId }) => userId);
+  if (uniq(userIds).length < userIds.length) throw badInput('scoring.duplicatePlayer');
+  const { currentEntries, formerEntries } = await splitFormerPlayers(ctx, game, checkIns);
   const teamIdByUser = await teamsByPlayer(ctx, game);
-  if (checkIns.some(({ userId }) => !teamIdByUser.has(userId))) throw badInput('scoring.notOnEitherTeam');
-  if (uniq(checkIns.map(({ userId }) => userId)).length < checkIns.length) throw badInput('scoring.duplicatePlayer');
-  await logUnclearedCheckIns(ctx, game, checkIns);
+  if (currentEntries.some(({ userId }) => !teamIdByUser.has(userId))) throw badInput('scoring.notOnEitherTeam');
+  await logUnclearedCheckIns(ctx, game, currentEntries);
 
-  const rows = checkIns.map(({ userId, checkedIn }) => ({
+  const rows = currentEntries.map(({ userId, checkedIn }) => ({
     schoolId: ctx.schoolId,
     gameId: game.id,
     teamId: teamIdByUser.get(userId),
     userId,
     checkedIn,
   }));
+  const formerRows = formerEntries.map(({ rowId, checkedIn }) => ({ id: rowId, checkedIn }));
   const onConflict = sql`on conflict (game_id, user_id) do update set checked_in = excluded.checked_in`;
   await insertMany(ctx.db, 'gamePlayers', rows, onConflict);
-  await refreshDefaultLineUps(ctx, game.id, uniq(rows.map(row => row.teamId)));
+  await updateMany(ctx.db, 'gamePlayers', formerRows);
+  const isCheckInSubject = player => userIds.includes(player.userId) || formerRows.some(({ id }) => id === player.id);
+  await refreshDefaultLineUps(ctx, game, isCheckInSubject);
   await saveGame(ctx, game, {});
   if (isFinished(game)) await settleGames(ctx, [game.id]);
   gamesChanged(ctx, [game]);

@@ -112,3 +112,12 @@ test("another school's student cannot be added", async () => {
     /404 Nobody at this school/,
   );
 });
+
+test('a player who was suspended at the start is left out of a default line-up stored later', async () => {
+  const { campus, admin, home, game } = await createFixture();
+  await admin.put(`/players/${home.captain.id}/suspension`, { reason: 'Fighting' });
+  server.clock.set(game.endsAt);
+  await admin.delete(`/players/${home.captain.id}/suspension`);
+  await campus.final(game, 2, 1);
+  assert.deepEqual(await countGames(home.players), [0, 1]);
+});

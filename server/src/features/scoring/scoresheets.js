@@ -11,6 +11,8 @@ import { activeMembers } from '../teams/queries.js';
 import { addClearance } from './clearance.js';
 
 const SCORESHEET_COLUMNS = ['g.homeRating', 'g.awayRating', 'l.playersNeeded'];
+// Deleting an account leaves an empty row in each of its teams' games.
+const HAS_USER_OR_ENTRY = sql`(p.user_id is not null or p.on_roster or p.checked_in or p.stat_values is not null)`;
 
 const listGamePlayers = (ctx, gameIds) =>
   ctx.db
@@ -19,6 +21,7 @@ const listGamePlayers = (ctx, gameIds) =>
     .select(['p.id', 'p.gameId', 'p.teamId', 'p.checkedIn', 'p.byDefault', 'p.onRoster', 'p.statValues'])
     .select(['p.rating as sportsmanship', ...playerColumns('u')])
     .where('p.gameId', '=', anyOf(gameIds))
+    .where(HAS_USER_OR_ENTRY)
     .orderBy('u.searchName')
     .execute();
 

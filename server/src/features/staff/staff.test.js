@@ -89,6 +89,16 @@ test('a scorekeeper cannot move or call off a game', async () => {
   }
 });
 
+test('a scorekeeper cannot edit a called-off game', async () => {
+  const { campus, scorekeeper, game } = await createScorekeeperFixture();
+  await campus.admin.patch(`/games/${game.id}`, { homeScore: 7, awayScore: 3 });
+  await campus.admin.post(`/games/${game.id}/suspend`, { reason: 'Lightning' });
+  await scorekeeper.send('PATCH', `/games/${game.id}`, { homeScore: null });
+  await scorekeeper.send('PATCH', `/games/${game.id}`, { homeRating: 3, reason: 'Edited' });
+  const { homeScore, statusReason } = await campus.admin.get(`/games/${game.id}`);
+  assert.deepEqual([homeScore, statusReason], [7, 'Lightning']);
+});
+
 test('a removed scorekeeper is refused on their next request', async () => {
   const { campus, scorekeeper, game } = await createScorekeeperFixture();
   await campus.admin.delete(`/staff/${scorekeeper.id}`);

@@ -15,8 +15,9 @@ function loadWeeks({ db, schoolId, school, now }, userIds) {
     db,
     sql`
       with activity as (
-        select user_id, least(starts_at, ${now}) as starts_at from game_players
+        select user_id, starts_at from game_players
         where user_id = ${anyOf(userIds)} and school_id = ${schoolId} and result is not null
+          and starts_at <= ${now}
         union all
         select b.user_id, c.starts_at from bookings b join fitness_classes c on c.id = b.class_id
         where b.user_id = ${anyOf(userIds)} and b.school_id = ${schoolId} and b.state = 'booked'

@@ -58,3 +58,11 @@ test('a club event counts only for those who were members at its start', async (
   await campus.admin.put(`/clubs/${club.id}/members/${player.id}`, { state: 'member' });
   assert.equal(await loadCurrentStreak(player, '2030-09-11T12:00:00-04:00'), 1);
 });
+
+test('a game that was forfeited in advance counts only from its own week', async () => {
+  const { campus, player, ownTeam, otherTeam } = await createSeason();
+  const game = await campus.game(ownTeam, otherTeam, { startsAt: '2030-09-24T19:00:00-04:00' });
+  await otherTeam.captain.post(`/games/${game.id}/concede`);
+  assert.equal(await loadCurrentStreak(player, '2030-09-11T12:00:00-04:00'), 0);
+  assert.equal(await loadCurrentStreak(player, '2030-09-25T12:00:00-04:00'), 1);
+});

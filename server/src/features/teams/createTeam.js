@@ -18,7 +18,7 @@ export async function unusedInviteCode(ctx) {
   return holder ? unusedInviteCode(ctx) : inviteCode;
 }
 
-async function resolveGroupId(ctx, league, groupId) {
+export async function resolveGroupId(ctx, league, groupId) {
   if (!league.isGroupLeague) return null;
   if (!groupId) throw badInput('teams.needsGroup', { field: 'groupId' });
   const group = await firstOr404(

@@ -1,21 +1,12 @@
 import { sideOf } from '@pinnie/rules/games';
-import { DAY_MS, MINUTE_MS } from '@pinnie/rules/time';
 import { updateMany } from '../../platform/database.js';
 import { saveGame } from '../games/changeGame.js';
 import { selectGames } from '../games/queries.js';
 import { settleGames } from '../games/settleGames.js';
-import { findClash, slotColumns } from '../games/slots.js';
+import { findForfeitSlot } from '../games/slots.js';
 import { describeGame, gamesByPlayer } from '../games/tellPlayers.js';
 import { notify } from '../notices/notify.js';
 import { activeMembers, isRemainingGame } from './queries.js';
-
-/** A forfeit occupies a slot, and a postponed game's slot may have been reused. This moves it back by whole days. */
-async function findFreeSlot(ctx, game) {
-  const durationMinutes = (game.endsAt - game.startsAt) / MINUTE_MS;
-  let slot = slotColumns(game.startsAt, durationMinutes, '');
-  while (await findClash(ctx, { ...game, ...slot })) slot = slotColumns(slot.startsAt - DAY_MS, durationMinutes, '');
-  return slot;
-}
 
 async function notifyOpponents(ctx, team, games) {
   const gamesByUser = await gamesByPlayer(ctx, games);
@@ -58,7 +49,7 @@ export async function forfeitRemainingGames(ctx, team) {
   const rows = scheduledGames.map(game => ({ id: game.id, version: game.version + 1, ...getResult(game) }));
   await updateMany(ctx.db, 'games', rows);
   for (const game of games.filter(({ status }) => status === 'postponed')) {
-    await saveGame(ctx, game, { ...getResult(game), ...(await findFreeSlot(ctx, game)) });
+    await saveGame(ctx, game, { ...getResult(game), ...(await findForfeitSlot(ctx, game)) });
   }
   const gameIds = games.map(game => game.id);
   await settleGames(ctx, gameIds);

@@ -23,11 +23,11 @@ async function releaseMemberships(ctx, { userId }) {
     .set({ captainId: null })
     .where(eb => eb.and({ schoolId: ctx.schoolId, captainId: userId }))
     .execute();
-  // A blocked code is kept, so that changing school and back does not undo a removal.
+  // The rows stay, so that a blocked code still applies and a queued stat line still finds the player's team.
   await ctx.db
-    .deleteFrom('memberships')
+    .updateTable('memberships')
+    .set({ status: 'removed' })
     .where(eb => eb.and({ schoolId: ctx.schoolId, userId }))
-    .where(eb => eb('status', '!=', 'removed').or('blockedInviteCode', 'is', null))
     .execute();
 }
 

@@ -9,7 +9,11 @@ import { updateTeamRow } from './roster.js';
 async function markWithdrawn(ctx, team) {
   await updateTeamRow(ctx, team, { withdrawnAt: ctx.now, isRecruiting: false, rosterConfirmedAt: null });
   await forfeitRemainingGames(ctx, team);
-  await ctx.db.updateTable('memberships').set({ status: 'removed' }).where('teamId', '=', team.id).execute();
+  await ctx.db
+    .updateTable('memberships')
+    .set({ status: 'removed' })
+    .where(eb => eb.and({ teamId: team.id, status: 'active' }))
+    .execute();
   await updateTeamRow(ctx, team, { captainId: null });
 }
 

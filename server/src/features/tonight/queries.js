@@ -34,7 +34,12 @@ export async function countMissingScores(ctx) {
 export const countFailedNotices = ctx =>
   countRows(ctx, 'notices', sql`status = 'failed' and sent_at > ${new Date(ctx.now - FAILED_NOTICE_MAX_AGE_MS)}`);
 
-export const countUndecidedEjections = ctx => countRows(ctx, 'ejections', sql`decided_at is null`);
+export const countUndecidedEjections = ctx =>
+  countRows(
+    ctx,
+    'ejections',
+    sql`decided_at is null and school_id = (select u.school_id from users u where u.id = user_id)`,
+  );
 
 /** The headcounts of the teams that are short for one of `games` that has not started. */
 export async function findShortTeams(ctx, games) {

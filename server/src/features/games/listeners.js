@@ -1,0 +1,3 @@
+import { prepareFormerPlayerRows } from './formerPlayers.js';
+
+export default { deletingAccount: prepareFormerPlayerRows };
