@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { AppState } from 'react-native';
 import { createConnection } from './api/connection';
 import { createRefresher } from './api/freshness';
 import { createHttp } from './api/http';
@@ -10,6 +11,7 @@ import { createSession } from './api/session';
 import { toast } from './components/prompts';
 import { followLanguage } from './i18n';
 import { credentials } from './services/credentials';
+import { registerNotificationEvents } from './services/notificationPresses';
 import { storage } from './services/storage';
 import { tabs } from './services/tabs';
 import { createStore } from './store';
@@ -84,12 +86,20 @@ export function createRuntime({ serverUrl, createPushService, SignInExtras }) {
   live.on('changed', refresh);
   live.on('connect', catchUp);
   const stopHearing = tabs.onMessage(hearTab);
+  // A suspended app misses socket events, and the socket takes seconds to notice that it was closed.
+  const appStateSubscription = AppState.addEventListener('change', appState => appState === 'active' && catchUp());
+  registerNotificationEvents();
 
   runtime.ready = restored.then(session.restore).then(() => followLanguage(store));
   runtime.stop = () => {
     stopHearing();
+    appStateSubscription.remove();
     live.close();
     connection.stop();
+    refresh.cancel();
+    persistor.pause();
+    // Also clears the timers that evict unused responses.
+    store.dispatch(readsApi.util.resetApiState());
   };
   return runtime;
 }

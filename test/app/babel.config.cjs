@@ -1,5 +1,5 @@
 module.exports = {
-  extends: '../../mobile/babel.config.js',
+  presets: [['module:@react-native/babel-preset', { unstable_transformProfile: 'hermes-stable' }]],
   // Jest runs CommonJS, where the `import()` of a lazy screen must become a `require`.
   plugins: ['@babel/plugin-transform-dynamic-import'],
 };

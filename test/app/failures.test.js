@@ -1,5 +1,6 @@
 import { beforeAll, beforeEach, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { storage } from '../../mobile/src/services/storage';
 import { unique } from '../support/campus';
 import { config, connectToCampus, fillField, killApp, launchApp, pressButton } from './phoneApp';
 
@@ -28,8 +29,11 @@ async function submitTeamForm(...failures) {
   await pressButton('Create team');
 }
 
+const waitForFormToClose = () => waitFor(() => expect(screen.queryAllByLabelText('Team name').length).toBe(0));
+
 async function queueTeamOffline() {
   await submitTeamForm(NETWORK_DOWN);
+  await waitForFormToClose();
   await screen.findByText('1 waiting');
 }
 
@@ -61,7 +65,7 @@ test('a call that would take 17 s times out, with Retry', async () => {
 
 test('an unreachable server shows saved data under the banner, also after the app is killed', async () => {
   await openLeagueBrowser();
-  await screen.findByText(league.name);
+  await waitFor(async () => expect(await storage.getItem('persist:saved')).toContain(league.name));
   await injectFailures(NETWORK_DOWN);
   killApp();
   await launchApp(config.memoryOrigin, '/leagues');
@@ -93,6 +97,7 @@ test('a 401 after one refresh signs out', async () => {
 
 test('a refresh that cannot reach the server does not sign out', async () => {
   await submitTeamForm({ route: 'POST /teams', status: 401 }, NETWORK_DOWN);
+  await waitForFormToClose();
   expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Password')).toBeNull();
 });

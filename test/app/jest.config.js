@@ -13,17 +13,17 @@ export default {
   rootDir: '../..',
   roots: ['<rootDir>/test/app', '<rootDir>/mobile/src'],
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: './test/app/babel.config.cjs' }],
     '\\.(png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
-  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`, '/lib/commonjs/.*\\.js$'],
   setupFiles: [
     '@testing-library/react-native/dont-cleanup-after-each',
-    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/app/hermesGlobals.js',
     '<rootDir>/test/app/nativeModuleMocks.js',
   ],
+  clearMocks: true,
   testTimeout: 180_000,
   maxWorkers: 2,
 };

@@ -1,5 +1,5 @@
 import { afterEach } from '@jest/globals';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../mobile/App';
 import { createRuntime } from '../../mobile/src/runtime';
@@ -23,24 +23,40 @@ export function killApp() {
   runtime = null;
 }
 
+async function mountApp(path) {
+  Linking.getInitialURL.mockResolvedValue(`pinnie:/${path}`);
+  render(<App runtime={runtime} />);
+  await screen.findAllByRole('heading');
+}
+
 /** Launches the app from a deep link to `path`. With `user`, the keychain already holds that user's session. */
 export async function launchApp(serverUrl, path, user) {
   if (user) await credentials.write((await enter(serverUrl, 'login', user)).session);
-  Linking.getInitialURL.mockResolvedValue(`pinnie:/${path}`);
   // Responses and socket events arrive at any time, so updates cannot be confined to act().
   global.IS_REACT_ACT_ENVIRONMENT = false;
   runtime = createRuntime({ serverUrl, createPushService });
   await runtime.ready;
-  render(<App runtime={runtime} />);
-  await waitFor(() => screen.getAllByRole('heading'));
+  await mountApp(path);
   return runtime;
 }
 
-export const pressButton = async name => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+/** Mounts the app again on the same runtime, from a deep link to `path`. */
+export async function recreateActivity(path) {
+  screen.unmount();
+  await mountApp(path);
+}
+
+/** Presses the last button called `name`. It does not await the handler, which may be waiting for an answer. */
+export async function pressButton(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  fireEvent.press(buttons.at(-1));
+}
 
 export const fillField = async (label, value) => fireEvent.changeText(await screen.findByLabelText(label), value);
 
 afterEach(async () => {
   if (runtime) killApp();
   await Promise.all([credentials.clear(), storage.clear()]);
+  // The store notifies its subscribers on the next frame, which must run before Jest's teardown.
+  await new Promise(requestAnimationFrame);
 });

@@ -9,10 +9,12 @@ const PROBE_MS = 3000;
  */
 export function createConnection({ store, serverUrl, probe, onBack }) {
   let timer;
+  let isStopped = false;
   const isOffline = () => store.getState().connection.isOffline;
   const check = () => probe().catch(() => {});
 
   function setReachable(isReachable) {
+    if (isStopped) return;
     clearTimeout(timer);
     if (!isReachable) timer = setTimeout(check, PROBE_MS);
     if (isOffline() !== isReachable) return;
@@ -34,6 +36,7 @@ export function createConnection({ store, serverUrl, probe, onBack }) {
     isOffline,
     setReachable,
     stop() {
+      isStopped = true;
       clearTimeout(timer);
       unsubscribe();
     },

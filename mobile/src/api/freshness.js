@@ -22,9 +22,10 @@ export function createRefresher(store) {
     if (landing.length && !store.getState().connection.isOffline) store.dispatch(writesLanded(landing));
   }
 
-  const soon = throttle(refreshNow, GATHER_MS);
-  return (topics = ['anything']) => {
+  const refreshThrottled = throttle(refreshNow, GATHER_MS);
+  function refreshTopics(topics = ['anything']) {
     topics.forEach(topic => stale.add(topic));
-    return soon();
-  };
+    return refreshThrottled();
+  }
+  return Object.assign(refreshTopics, { cancel: refreshThrottled.cancel });
 }

@@ -1,7 +1,7 @@
 import { create } from 'axios';
 import i18next from 'i18next';
 
-const TIME_OUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 const GATEWAY_FAULTS = [502, 503, 504];
 
 /** A failed call. `status` is 0 when the server could not be reached. */
@@ -24,7 +24,13 @@ const isStranger = response =>
 
 /** The one axios client. `onReachable(boolean)` hears how every call went. */
 export function createHttp(serverUrl, onReachable) {
-  const http = create({ baseURL: `${serverUrl}/api`, timeout: TIME_OUT_MS, validateStatus: null });
+  const http = create({
+    baseURL: `${serverUrl}/api`,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    // Otherwise a timeout and an aborted request share one error code.
+    transitional: { clarifyTimeoutError: true },
+  });
 
   http.interceptors.request.use(config => {
     config.headers['Accept-Language'] = i18next.language;
@@ -42,7 +48,7 @@ export function createHttp(serverUrl, onReachable) {
     },
     error => {
       onReachable(false);
-      throw unreachable(error.code === 'ECONNABORTED' ? 'timedOut' : 'needsConnection');
+      throw unreachable(error.code === 'ETIMEDOUT' ? 'timedOut' : 'needsConnection');
     },
   );
   return http;

@@ -66,7 +66,8 @@ export function createSession({ http, credentials, tabs, onUser }) {
       return current?.accessToken;
     },
 
-    restore: () => tabs.withLock('session', async () => adopt(await credentials.read())),
+    // Android's keystore can fail to decrypt an entry. That must lead to sign-in, not to a launch that never ends.
+    restore: () => tabs.withLock('session', async () => adopt(await credentials.read().catch(() => null))),
 
     /** Signs in through one of the routes that give a session. */
     async enter(url, data) {

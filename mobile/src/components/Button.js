@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
-import { colors, fonts, radius, sizes, space, tint, type } from '../theme/theme';
+import { colors, fonts, maxFontScale, radius, sizes, space, tint, type } from '../theme/theme';
 import { useIsSlow } from '../utils/useAfterDelay';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -48,6 +48,7 @@ const Button = ({
       buttonColor={fill}
       textColor={ink}
       disabled={disabled}
+      maxFontSizeMultiplier={maxFontScale.compact}
       onPress={pressing.press}
       style={[
         styles.button,

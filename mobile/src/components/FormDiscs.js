@@ -11,7 +11,7 @@ const FormDiscs = ({ results }) => {
   const { t } = useTranslation();
   if (!results.length) return null;
   return (
-    <Row gap="xs" role="img" aria-label={results.map(result => t(`common.results.${result}`)).join(', ')}>
+    <Row accessible gap="xs" role="img" aria-label={results.map(result => t(`common.results.${result}`)).join(', ')}>
       {results.map((result, index) => (
         <View key={index} style={[styles.disc, { backgroundColor: FILLS[result] }]}>
           <Text variant="badge" tone="onAccent">

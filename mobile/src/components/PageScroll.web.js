@@ -4,7 +4,7 @@ import { useRuntime } from '../api/RuntimeContext';
 
 const PULL_PX = 120;
 
-const PageScroll = props => {
+const PageScroll = ({ dockHeight, ...props }) => {
   const { refresh } = useRuntime();
   const pullStart = useRef(Infinity);
   const touchY = event => event.nativeEvent.changedTouches[0].clientY;

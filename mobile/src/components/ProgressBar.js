@@ -7,6 +7,7 @@ const ProgressBar = ({ label, share, color = colors.accent, trackColor = colors.
   const percent = Math.round(clamp(share || 0, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}

@@ -1,54 +1,43 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { radius } from '../theme/theme';
-import { useLayout } from '../theme/useLayout';
-import { prompts } from './prompts';
+import { updatePrompts, usePrompts } from './prompts';
 import Question from './Question';
+import Snackbar from './Snackbar';
 
-const PromptHost = () => {
+/** Renders questions and snackbars. A modal covers the app's root, so each open sheet has a host with its `sheetId`. */
+const PromptHost = ({ sheetId }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
-  const { toast, update } = useSyncExternalStore(prompts.subscribe, prompts.read);
-  const look = { visible: true, style: styles.snackbar, wrapperStyle: [styles.wrapper, !isWide && styles.aboveTabs] };
-  const dismissUpdate = () => prompts.set({ update: null });
+  const { toast, question, update, sheetIds } = usePrompts();
+  const isInSheet = sheetId !== undefined;
+  const isTopmost = sheetIds.at(-1) === sheetId;
+  const showsToast = toast !== null && toast.sheetIds.findLast(id => sheetIds.includes(id)) === sheetId;
+  const dismissUpdate = () => updatePrompts({ update: null });
 
   return (
     <>
-      <Question />
-      {toast && (
+      {question && isTopmost && <Question question={question} isInSheet={isInSheet} />}
+      {showsToast && (
         <Snackbar
           key={toast.id}
-          {...look}
+          message={toast.message}
+          isInSheet={isInSheet}
           duration={toast.action ? 8000 : 4000}
           action={toast.action}
           pointerEvents={toast.action ? 'box-none' : 'none'}
-          onDismiss={() => prompts.set({ toast: null })}
-        >
-          {toast.message}
-        </Snackbar>
+          onDismiss={() => updatePrompts({ toast: null })}
+        />
       )}
-      {update && !toast && (
+      {update && !toast && !isInSheet && (
         <Snackbar
-          {...look}
+          message={t('common.updateReady')}
           duration={Infinity}
           action={{ label: t('common.reload'), onPress: update }}
           onDismiss={dismissUpdate}
           onIconPress={dismissUpdate}
           iconAccessibilityLabel={t('common.close')}
-        >
-          {t('common.updateReady')}
-        </Snackbar>
+        />
       )}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  wrapper: { alignItems: 'center' },
-  aboveTabs: { bottom: 68 },
-  snackbar: { width: '92%', maxWidth: 480, borderRadius: radius.button },
-});
 
 export default PromptHost;

@@ -1,44 +1,47 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import Button from './Button';
-import { prompts } from './prompts';
+import { updatePrompts } from './prompts';
 import SheetFrame from './SheetFrame';
+import SheetPanel from './SheetPanel';
 import Text from './Text';
 
-// iOS presents a modal over another only from inside it. The app root and every open sheet therefore mount a Question,
-// and the most recently mounted instance renders it.
-const instanceIds = [];
-
-export const useHasOpenSheet = () => useSyncExternalStore(prompts.subscribe, () => instanceIds.length > 1);
-
-const Question = () => {
-  const { t } = useTranslation();
-  const instanceId = useId();
-  const { question } = useSyncExternalStore(prompts.subscribe, prompts.read);
+const InlineFrame = props => {
   useEffect(() => {
-    instanceIds.push(instanceId);
-    prompts.set({});
-    return () => {
-      instanceIds.splice(instanceIds.indexOf(instanceId), 1);
-      prompts.set({});
-    };
-  }, [instanceId]);
+    Keyboard.dismiss();
+  }, []);
+  return (
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      <SheetPanel {...props} />
+    </View>
+  );
+};
 
-  if (!question || instanceIds.at(-1) !== instanceId) return null;
-  const answer = agrees => () => {
-    prompts.set({ question: null });
-    question.resolve(agrees);
-  };
+const Question = ({ question, isInSheet }) => {
+  const { t } = useTranslation();
+  // An answer often closes the sheet too, and iOS can leave a modal on screen when two are dismissed at once.
+  const Frame = isInSheet && Platform.OS === 'ios' ? InlineFrame : SheetFrame;
+
+  function submitAnswer(isConfirmed) {
+    updatePrompts({ question: null });
+    question.resolve(isConfirmed);
+  }
+
   const buttons = question.action && (
     <>
-      <Button kind="secondary" label={question.cancel ?? t('common.cancel')} onPress={answer(false)} />
-      <Button kind={question.isDestructive ? 'danger' : 'primary'} label={question.action} onPress={answer(true)} />
+      <Button kind="secondary" label={question.cancel ?? t('common.cancel')} onPress={() => submitAnswer(false)} />
+      <Button
+        kind={question.isDestructive ? 'danger' : 'primary'}
+        label={question.action}
+        onPress={() => submitAnswer(true)}
+      />
     </>
   );
   return (
-    <SheetFrame title={question.title} onClose={answer(false)} footer={buttons}>
+    <Frame title={question.title} onClose={() => submitAnswer(false)} footer={buttons}>
       <Text tone="muted">{question.body}</Text>
-    </SheetFrame>
+    </Frame>
   );
 };
 

@@ -6,6 +6,7 @@ import SyncBanners from '../features/outbox/components/SyncBanners';
 import { useHasTabBar } from '../navigation/ShownContext';
 import { colors, radius, sizes, space } from '../theme/theme';
 import { useLayout } from '../theme/useLayout';
+import Dock from './Dock';
 import { NearEndContext } from './NearEndContext';
 import PageScroll from './PageScroll';
 import ScreenHeader from './ScreenHeader';
@@ -23,11 +24,12 @@ const Screen = ({ title, pageTitle = title, hero, footer, narrow, children, ...h
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const [nearEnd] = useState(() => new Set());
+  const [dockHeight, setDockHeight] = useState(0);
   useEffect(() => navigation.setOptions({ title: pageTitle }), [navigation, pageTitle]);
 
   const column = [styles.column, isWide && styles.wideColumn, narrow && styles.narrow];
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
-  const aboveHomeBar = !useHasTabBar() && { paddingBottom: insets.bottom };
+  const bottomInset = useHasTabBar() ? 0 : insets.bottom;
   const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     if (contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_PX)
       nearEnd.forEach(listener => listener());
@@ -35,7 +37,12 @@ const Screen = ({ title, pageTitle = title, hero, footer, narrow, children, ...h
 
   return (
     <View role="main" style={[styles.screen, safeArea]}>
-      <PageScroll onScroll={onScroll} scrollEventThrottle={100} contentContainerStyle={!footer && aboveHomeBar}>
+      <PageScroll
+        onScroll={onScroll}
+        scrollEventThrottle={100}
+        dockHeight={footer ? dockHeight : 0}
+        contentContainerStyle={!footer && { paddingBottom: bottomInset }}
+      >
         {hero}
         <View style={[column, styles.body, isWide && styles.wideBody, hero && styles.underHero]}>
           {!hero && <ScreenHeader title={title} {...header} />}
@@ -44,9 +51,13 @@ const Screen = ({ title, pageTitle = title, hero, footer, narrow, children, ...h
         </View>
       </PageScroll>
       {footer && (
-        <View style={[styles.dock, !isWide && styles.roundedDock, aboveHomeBar]}>
+        <Dock
+          bottomInset={bottomInset}
+          onHeightChange={setDockHeight}
+          style={[styles.dock, !isWide && styles.roundedDock]}
+        >
           <View style={[column, styles.footer]}>{footer}</View>
-        </View>
+        </Dock>
       )}
     </View>
   );

@@ -1,8 +1,15 @@
+import { useEffect, useId } from 'react';
 import { useIsShown } from '../navigation/ShownContext';
-import Question from './Question';
+import PromptHost from './PromptHost';
+import { registerSheet } from './prompts';
 import SheetFrame from './SheetFrame';
 
 /** A bottom sheet on a phone and a dialog on a desktop, open while it is rendered. Takes `title`, `onClose`, `footer` and `width`. */
-const Sheet = props => useIsShown() && <SheetFrame {...props} overlay={<Question />} />;
+const Sheet = props => {
+  const sheetId = useId();
+  const isShown = useIsShown();
+  useEffect(() => (isShown ? registerSheet(sheetId) : undefined), [isShown, sheetId]);
+  return isShown && <SheetFrame {...props} overlay={<PromptHost sheetId={sheetId} />} />;
+};
 
 export default Sheet;

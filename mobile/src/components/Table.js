@@ -1,11 +1,13 @@
+import clamp from 'lodash/clamp';
 import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { go } from '../navigation/go';
-import { colors, sizes, space, tint } from '../theme/theme';
+import { colors, maxFontScale, sizes, space, tint } from '../theme/theme';
 import { useLayout } from '../theme/useLayout';
 import Card from './Card';
+import { FontScaleContext } from './FontScaleContext';
 import Icon from './Icon';
 import Tap from './Tap';
 import Text from './Text';
@@ -64,41 +66,46 @@ const Cell = ({ column, row, to }) => {
 const Table = ({ label, columns, rows, keyOf = row => row.id, linkOf, isMine, rowStyle, accent, sort, onSort }) => {
   const { isWide } = useLayout();
   const [ownSort, setOwnSort] = useState(null);
-  const shown = columns.filter(column => column && (isWide || !column.wideOnly));
+  const widthScale = clamp(useWindowDimensions().fontScale, 1, maxFontScale.compact);
+  const shown = columns
+    .filter(column => column && (isWide || !column.wideOnly))
+    .map(column => ({ ...column, width: column.width && column.width * widthScale }));
   const linkColumn = shown.find(column => !column.width);
   const sortBy = shown.find(column => column.key === ownSort?.key)?.sortBy;
   const sorted = sortBy ? orderBy(rows, sortBy, ownSort.descending ? 'desc' : 'asc') : rows;
 
   return (
     <Card flush role="table" aria-label={label}>
-      <View role="row" style={[styles.row, styles.header, accent && styles.accentHeader]}>
-        {shown.map(column => (
-          <HeaderCell
-            key={column.key}
-            column={column}
-            sort={sort ?? ownSort}
-            onSort={onSort ?? setOwnSort}
-            tone={accent ? 'onAccent' : 'muted'}
-          />
-        ))}
-      </View>
-      {sorted.map((row, index) => {
-        const to = linkOf?.(row);
-        const Line = to ? Pressable : View;
-        const opens = to && { onPress: () => go(to), tabIndex: -1, accessible: false };
-        return (
-          <Line
-            key={keyOf(row)}
-            role="row"
-            {...opens}
-            style={[styles.row, index % 2 === 1 && styles.banded, isMine?.(row) && styles.mine, rowStyle?.(row)]}
-          >
-            {shown.map(column => (
-              <Cell key={column.key} column={column} row={row} to={column === linkColumn ? to : undefined} />
-            ))}
-          </Line>
-        );
-      })}
+      <FontScaleContext value={maxFontScale.compact}>
+        <View role="row" style={[styles.row, styles.header, accent && styles.accentHeader]}>
+          {shown.map(column => (
+            <HeaderCell
+              key={column.key}
+              column={column}
+              sort={sort ?? ownSort}
+              onSort={onSort ?? setOwnSort}
+              tone={accent ? 'onAccent' : 'muted'}
+            />
+          ))}
+        </View>
+        {sorted.map((row, index) => {
+          const to = linkOf?.(row);
+          const Line = to ? Pressable : View;
+          const opens = to && { onPress: () => go(to), tabIndex: -1, accessible: false };
+          return (
+            <Line
+              key={keyOf(row)}
+              role="row"
+              {...opens}
+              style={[styles.row, index % 2 === 1 && styles.banded, isMine?.(row) && styles.mine, rowStyle?.(row)]}
+            >
+              {shown.map(column => (
+                <Cell key={column.key} column={column} row={row} to={column === linkColumn ? to : undefined} />
+              ))}
+            </Line>
+          );
+        })}
+      </FontScaleContext>
     </Card>
   );
 };

@@ -1,27 +1,39 @@
-let shown = { toast: null, question: null, update: null };
+import { useSyncExternalStore } from 'react';
+
+let state = { toast: null, question: null, update: null, sheetIds: [] };
 const listeners = new Set();
 let toastCount = 0;
 
-/** What `PromptHost` draws. */
-export const prompts = {
-  read: () => shown,
-  set(change) {
-    shown = { ...shown, ...change };
-    listeners.forEach(listener => listener());
-  },
-  subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
-};
+function addListener(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
-/** A quiet snackbar, optionally with one `{ label, onPress }`. */
-export const toast = (message, action) => prompts.set({ toast: { id: ++toastCount, message, action } });
+export function updatePrompts(change) {
+  state = { ...state, ...change };
+  listeners.forEach(listener => listener());
+}
+
+/** Returns what `PromptHost` renders. `sheetIds` lists the open sheets, with the topmost last. */
+export const usePrompts = () => useSyncExternalStore(addListener, () => state);
+
+export const useHasOpenSheet = () =>
+  useSyncExternalStore(addListener, () => state.sheetIds.length > 0 || state.question !== null);
+
+/** Marks `sheetId` as open until the returned function is called. */
+export function registerSheet(sheetId) {
+  updatePrompts({ sheetIds: [...state.sheetIds, sheetId] });
+  return () => updatePrompts({ sheetIds: state.sheetIds.filter(id => id !== sheetId) });
+}
+
+/** Shows a snackbar, optionally with one `action` of `{ label, onPress }`. */
+export const toast = (message, action) =>
+  updatePrompts({ toast: { id: ++toastCount, message, action, sheetIds: state.sheetIds } });
 
 /** Asks `{ title, body, action, cancel, isDestructive }` and resolves to whether the person agreed. */
-export const confirm = question => new Promise(resolve => prompts.set({ question: { ...question, resolve } }));
+export const confirm = question => new Promise(resolve => updatePrompts({ question: { ...question, resolve } }));
 
 /** Shows `{ title, body }` until it is closed: for something that explains itself when tapped. */
 export const explain = ({ title, body }) => confirm({ title, body });
 
-export const offerUpdate = install => prompts.set({ update: install });
+export const offerUpdate = install => updatePrompts({ update: install });

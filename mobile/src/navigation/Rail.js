@@ -27,7 +27,7 @@ const RailItem = ({ item, label, isActive, count }) => {
 };
 
 /** The desktop's navigation: the player's places, or the console's while an admin is in it. */
-const Rail = ({ map, state }) => {
+const Rail = ({ map, state, insets }) => {
   const { t } = useTranslation();
   const me = useMe();
   const [path] = pathOf(state).split('?');
@@ -42,9 +42,10 @@ const Rail = ({ map, state }) => {
   }));
   const onPath = menu.flatMap(group => group.items).find(item => `${path}/`.startsWith(`${item.path}/`));
   const activeKey = onPath?.key ?? (isConsole ? getParentMenuKey(path) : tab);
+  const safeArea = { paddingTop: space.md + insets.top, paddingBottom: space.md + insets.bottom };
 
   return (
-    <View role="navigation" aria-label={t('common.menu.main')} style={styles.rail}>
+    <View role="navigation" aria-label={t('common.menu.main')} style={[styles.rail, safeArea]}>
       <Row gap="md" style={styles.brand}>
         <Pinnie name="P" color="yellow" size={32} />
         <Stack gap="none" grow>

@@ -1,14 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { useMe, useRuntime } from '../api';
 import AccountSync from '../features/accounts/components/AccountSync';
 import UnlockCelebration from '../features/awards/components/UnlockCelebration';
 import SaveAhead from '../features/outbox/components/SaveAhead';
 import ConsoleShortcuts from '../features/tonight/components/ConsoleShortcuts';
+import { onNotificationPress } from '../services/notificationPresses';
 import { returnToSet } from '../store/deviceSlice';
 import { navigationTheme } from '../theme/libraryThemes';
-import { navigationRef, setScreenMap } from './go';
+import { go, navigationRef, setScreenMap } from './go';
 import { createScreenMap, standingOf } from './screenMap';
 import ScreenStack from './ScreenStack';
 import TabNavigator from './TabNavigator';
@@ -50,10 +51,25 @@ function prepare(runtime, standing) {
 
 const Navigation = ({ standing }) => {
   const runtime = useRuntime();
-  const [{ map, ...container }] = useState(() => prepare(runtime, standing));
+  const [{ map, onReady, ...container }] = useState(() => prepare(runtime, standing));
+  const [isReady, setReady] = useState(false);
+  const hasTabs = map.tabs.length > 0;
+  useEffect(() => (isReady && hasTabs ? onNotificationPress(go) : undefined), [isReady, hasTabs]);
+
+  function handleReady() {
+    onReady();
+    setReady(true);
+  }
+
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={documentTitle} {...container}>
-      {map.tabs.length ? (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={documentTitle}
+      onReady={handleReady}
+      {...container}
+    >
+      {hasTabs ? (
         <>
           <TabNavigator map={map} />
           <AccountSync />
@@ -71,7 +87,10 @@ const Navigation = ({ standing }) => {
 /** Navigation starts afresh when the person, their school or what they may open changes. */
 const RootNavigator = () => {
   const me = useMe();
+  const runtime = useRuntime();
   const standing = standingOf(me);
+  // Android can destroy the activity and keep the runtime, so the next mount must read the launch URL again.
+  useEffect(() => () => (runtime.standing = undefined), [runtime]);
   return <Navigation key={`${me?.id} ${me?.schoolId} ${standing}`} standing={standing} />;
 };
 

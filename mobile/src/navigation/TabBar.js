@@ -2,7 +2,7 @@ import { findFocusedRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../components';
-import { colors, radius, space } from '../theme/theme';
+import { colors, maxFontScale, radius, space } from '../theme/theme';
 import { go } from './go';
 
 const TabBar = ({ map, state, navigation, insets }) => {
@@ -10,8 +10,9 @@ const TabBar = ({ map, state, navigation, insets }) => {
   const focused = findFocusedRoute(state);
   if (map.screens.find(({ name }) => name === focused.name)?.fullScreen) return null;
 
+  const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View role="navigation" aria-label={t('common.menu.main')} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" aria-label={t('common.menu.main')} style={[styles.bar, safeArea]}>
       {map.tabs.map(({ key, icon, path }) => {
         const isActive = state.routes[state.index].name === key;
         const tone = isActive ? 'accent' : 'muted';
@@ -20,12 +21,13 @@ const TabBar = ({ map, state, navigation, insets }) => {
             key={key}
             role="link"
             aria-current={isActive ? 'page' : undefined}
+            accessibilityState={{ selected: isActive }}
             onPress={() => (isActive ? go(path) : navigation.navigate(key))}
             style={styles.tab}
           >
             <View style={[styles.dash, isActive && styles.activeDash]} />
             <Icon name={icon} size={24} tone={tone} />
-            <Text variant="label" tone={tone} lines={1}>
+            <Text variant="label" tone={tone} lines={1} maxFontSizeMultiplier={maxFontScale.compact}>
               {t(`common.menu.${key}`)}
             </Text>
           </Tap>

@@ -2,16 +2,22 @@ import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker'
 import Share from 'react-native-share';
 import { toBase64 } from '../utils/dataUrl';
 
-/** Hands a file, as a data URL, to the share sheet. */
+/**
+ * Opens the share sheet for `dataUrl` as a file called `name`. `filenames` is used verbatim on both platforms, whereas
+ * the singular `filename` gets an extension only on Android.
+ */
 export const saveFile = (name, dataUrl) =>
-  Share.open({ url: dataUrl, filename: name.replace(/\.\w+$/, ''), failOnCancel: false, useInternalStorage: true });
+  Share.open({ urls: [dataUrl], filenames: [name], failOnCancel: false, useInternalStorage: true });
 
-/** Asks for a file and gives `{ name, base64 }`, or null if none was chosen. */
+/** Opens the system's file picker. Returns `{ name, base64 }`, or null if it was canceled. */
 export async function pickFile() {
   try {
-    const [{ uri, name }] = await pick();
-    const [{ localUri }] = await keepLocalCopy({ files: [{ uri, fileName: name }], destination: 'cachesDirectory' });
-    return { name, base64: await toBase64(await (await fetch(localUri)).blob()) };
+    const [file] = await pick();
+    const name = file.name ?? 'import';
+    const [copy] = await keepLocalCopy({ files: [{ uri: file.uri, fileName: name }], destination: 'cachesDirectory' });
+    if (copy.status === 'error') throw new Error(copy.copyError);
+    const response = await fetch(copy.localUri);
+    return { name, base64: await toBase64(await response.blob()) };
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;

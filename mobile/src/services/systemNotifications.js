@@ -1,27 +1,35 @@
 import escape from 'lodash/escape';
 import { Linking, Platform } from 'react-native';
-import notifier, { AndroidImportance, AuthorizationStatus, EventType } from 'react-native-notify-kit';
+import notifier, { AndroidImportance, AndroidStyle, AuthorizationStatus } from 'react-native-notify-kit';
+import { storage } from './storage';
 
-const STATES = { [AuthorizationStatus.NOT_DETERMINED]: 'prompt', [AuthorizationStatus.DENIED]: 'denied' };
-const stateOf = ({ authorizationStatus }) => STATES[authorizationStatus] ?? 'granted';
+const WAS_REQUESTED_KEY = 'notifications.wasRequested';
+const ANDROID_13_API_LEVEL = 33;
 
 // Android reads a notification's text as HTML.
 const asPlainText = text => (Platform.OS === 'android' ? escape(text) : text);
 
-async function openWhenPressed({ type, detail }) {
-  if (type === EventType.PRESS) await Linking.openURL(`pinnie:/${detail.notification.data.link}`);
+async function getPermissionState() {
+  const { authorizationStatus } = await notifier.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'prompt';
+  if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
+  // Android 13 and later also report DENIED before the first request.
+  const isAmbiguous = Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL;
+  return isAmbiguous && !(await storage.getItem(WAS_REQUESTED_KEY)) ? 'prompt' : 'denied';
 }
-notifier.onForegroundEvent(openWhenPressed);
-notifier.onBackgroundEvent(openWhenPressed);
 
 export const systemNotifications = {
-  permissionState: async () => stateOf(await notifier.getNotificationSettings()),
+  permissionState: getPermissionState,
 
-  /** Once refused, only the system's settings can grant it, so they are opened. */
+  /** Shows the system's dialog, or after an earlier refusal opens the system settings, which alone can grant it. */
   async requestPermission() {
-    const state = stateOf(await notifier.requestPermission());
-    if (state === 'denied') await Linking.openSettings();
-    return state;
+    if ((await getPermissionState()) === 'denied') {
+      await Linking.openSettings();
+    } else {
+      await notifier.requestPermission();
+      await storage.setItem(WAS_REQUESTED_KEY, 'true');
+    }
+    return getPermissionState();
   },
 
   async show({ id, title, body, link }) {
@@ -29,13 +37,17 @@ export const systemNotifications = {
       id: 'notices',
       name: 'Pinnie',
       importance: AndroidImportance.HIGH,
+      sound: 'default',
     });
+    // Without this style, Android truncates the body to one line. It rejects an empty text.
+    const expandable = body && { style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) } };
     await notifier.displayNotification({
       id,
       title: asPlainText(title),
       body: asPlainText(body),
       data: { link: link ?? '/inbox' },
-      android: { channelId, smallIcon: 'ic_pinnie', pressAction: { id: 'default' } },
+      android: { channelId, smallIcon: 'ic_pinnie', pressAction: { id: 'default' }, ...expandable },
+      ios: { sound: 'default' },
     });
   },
 };

@@ -1,10 +1,6 @@
-import { go } from '../navigation/go';
-
 // Safari on an iPhone has no Notification until the app is added to the home screen.
 const permissionState = async () =>
   ({ granted: 'granted', default: 'prompt' })[window.Notification?.permission] ?? 'denied';
-
-navigator.serviceWorker?.addEventListener('message', ({ data }) => data.openLink && go(data.openLink));
 
 export const systemNotifications = {
   permissionState,

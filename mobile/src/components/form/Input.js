@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, space } from '../../theme/theme';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { colors, fonts, maxFontScale, space } from '../../theme/theme';
 import Icon from '../Icon';
 import { fieldStyles } from './fieldStyles';
+
+// Android paints this color opaque behind selected text, so there the translucent one of the app theme applies.
+const SELECTION_COLOR = Platform.OS === 'android' ? undefined : colors.accent;
 
 /** A bare text box, for use outside a form. `end` stands inside it, after the text. */
 const Input = ({ label, icon, end, isInvalid, onFocus, onBlur, style, inputStyle, ...props }) => {
@@ -26,7 +29,8 @@ const Input = ({ label, icon, end, isInvalid, onFocus, onBlur, style, inputStyle
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        maxFontSizeMultiplier={maxFontScale.body}
         keyboardAppearance="dark"
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../IconButton';
+import { SIGNED_KEYBOARD_TYPE, getReturnKeyProps } from '../keyboard';
 import Input from './Input';
 import Labeled from './Labeled';
 import { useField } from './useField';
@@ -14,11 +15,10 @@ const KINDS = {
   code: { icon: 'key-outline', autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'one-time-code' },
   number: { inputMode: 'numeric', selectTextOnFocus: true },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
-  // The numeric keypad has no minus sign.
-  signed: { keyboardType: 'numbers-and-punctuation', selectTextOnFocus: true },
+  signed: { keyboardType: SIGNED_KEYBOARD_TYPE, selectTextOnFocus: true },
 };
 
-/** `kind` picks the keypad and the like. `limit` shows how many characters are used. Enter submits the form. */
+/** `kind` picks the keypad and the like. `limit` shows how many characters are used. */
 const TextField = ({ form, name, label, hint, kind, limit, grow, ...props }) => {
   const { t } = useTranslation();
   const { value, onChange, onBlur, ref, error } = useField(form, name);
@@ -42,10 +42,10 @@ const TextField = ({ form, name, label, hint, kind, limit, grow, ...props }) => 
         value={text}
         onChangeText={typed => onChange(kind === 'decimal' ? typed.replace(',', '.') : typed)}
         onBlur={onBlur}
-        onSubmitEditing={props.multiline ? undefined : form.submit}
         isInvalid={Boolean(error)}
         secureTextEntry={isSecret && !isRevealed}
         end={reveal}
+        {...(!props.multiline && getReturnKeyProps(kind, form.submit))}
         {...KINDS[kind]}
         {...props}
       />

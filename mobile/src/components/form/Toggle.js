@@ -10,6 +10,7 @@ const Toggle = ({ label, hint, value, onChange, disabled }) => (
   <Tap
     role="switch"
     label={label}
+    accessibilityHint={hint || undefined}
     aria-checked={Boolean(value)}
     disabled={disabled}
     onPress={() => onChange(!value)}

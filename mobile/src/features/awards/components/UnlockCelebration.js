@@ -1,6 +1,6 @@
 import { Suspense, lazy, useState } from 'react';
 import { useSend, useWaiting } from '../../../api';
-import { useHasOpenSheet } from '../../../components/Question';
+import { useHasOpenSheet } from '../../../components/prompts';
 import { SEEN_AWARDS_RECORD, markAwardsSeen, useUnseenAwards } from '../awardsApi';
 
 const CelebrationModal = lazy(() => import('./CelebrationModal'));

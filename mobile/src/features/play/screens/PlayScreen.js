@@ -1,5 +1,6 @@
 import { selectGreeting } from '@pinnie/rules/play';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useMe } from '../../../api';
 import { Columns, Loaded, Screen, Skeleton } from '../../../components';
 import { useLayout } from '../../../theme/useLayout';
@@ -10,6 +11,7 @@ import InboxBell from '../../notices/components/InboxBell';
 import SuspensionBanner from '../../players/components/SuspensionBanner';
 import MyInvitations from '../../recruiting/components/MyInvitations';
 import LiveNow from '../../scoreboard/components/LiveNow';
+import PushPrompt from '../../settings/components/PushPrompt';
 import MyTeams from '../../teams/components/MyTeams';
 import WaiverBanner from '../../waivers/components/WaiverBanner';
 import CalledOffBanners from '../components/CalledOffBanners';
@@ -30,6 +32,8 @@ const PlayScreen = () => {
   const read = usePlay();
   const play = read.data;
   const hasNoTeams = play?.teamIds.length === 0;
+  // With a team, there are games whose cancellation the user would want to hear about.
+  const offersPush = Platform.OS !== 'web' && play?.teamIds.length > 0;
   const greeting = selectGreeting(play?.upcomingGames[0], useNow(), me.school.timezone);
   const [firstName] = me.displayName.split(' ');
 
@@ -58,6 +62,7 @@ const PlayScreen = () => {
           {() => <NextGame play={play} />}
         </Loaded>
         <WaiverBanner />
+        {offersPush && <PushPrompt hidesWhenDenied />}
         {!hasNoTeams && <MyInvitations />}
         {play && <VoteBanners games={play.unvotedGames} />}
         <LiveNow excludedGameId={play?.upcomingGames[0]?.id} />

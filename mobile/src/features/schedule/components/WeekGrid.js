@@ -1,6 +1,6 @@
 import { weekdayOf } from '@pinnie/rules/time';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Animated, Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card, Row, Text, toast } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, radius, space } from '../../../theme/theme';
@@ -23,6 +23,8 @@ const WeekGrid = ({ week, editor, problems }) => {
   const { board, selectedGame, selectGameId, getDropRefusal, dropGame } = editor;
   const { drag, pointer, areaRef, panHandlers, setPressedGame } = useGridDrag(week.rows, dropGame);
   const getFocusProps = useGridFocus();
+  // On a tablet, the native scroll view takes over a vertical drag, so games are moved by tapping.
+  const canDrag = isWide && Platform.OS === 'web';
   const movingGame = drag?.game ?? selectedGame;
   const problemIds = new Set(problems.map(({ game }) => game.id));
   const getDraftGame = cell => (cell.game?.isPublished ? null : cell.game);
@@ -66,7 +68,7 @@ const WeekGrid = ({ week, editor, problems }) => {
           ))}
         </Row>
       )}
-      <View {...(isWide && panHandlers)}>
+      <View {...(canDrag && panHandlers)}>
         {week.rows.map((row, rowIndex) => (
           <View key={row.key} style={[styles.row, { height: ROW_HEIGHT * fontScale }]}>
             <View style={styles.label}>
@@ -89,7 +91,7 @@ const WeekGrid = ({ week, editor, problems }) => {
         </View>
       </View>
       <Text variant="caption" tone="muted">
-        {t(isWide ? 'schedule.dragHint' : 'schedule.tapHint')}
+        {t(canDrag ? 'schedule.dragHint' : 'schedule.tapHint')}
       </Text>
     </Card>
   );

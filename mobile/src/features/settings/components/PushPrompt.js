@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { useRuntime } from '../../../api';
 import { Banner, Button, toast } from '../../../components';
 
-/** Prompts for the notification permission until it is granted. */
-const PushPrompt = () => {
+/** Prompts for the notification permission until it is granted, or with `hidesWhenDenied`, until it is answered. */
+const PushPrompt = ({ hidesWhenDenied }) => {
   const { t } = useTranslation();
   const { push } = useRuntime();
   const [permission, setPermission] = useState(null);
@@ -24,7 +24,7 @@ const PushPrompt = () => {
     if (result !== 'prompt') toast(t(`settings.push.result.${result}`));
   }
 
-  if (!permission || permission === 'granted') return null;
+  if (!permission || permission === 'granted' || (hidesWhenDenied && permission === 'denied')) return null;
   return (
     <Banner icon="bell-off-outline" title={t('settings.push.title')} body={t(`settings.push.body.${permission}`)}>
       <Button label={t('settings.push.enable')} onPress={requestPermission} />

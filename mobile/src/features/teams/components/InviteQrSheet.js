@@ -12,7 +12,7 @@ const InviteQrSheet = ({ team, url, onClose }) => {
   return (
     <Sheet title={t('teams.invite.qrTitle', { team: team.name })} width={400} onClose={onClose}>
       <Stack align="center">
-        <View role="img" aria-label={t('teams.invite.qrLabel', { url })} style={styles.qrCode}>
+        <View accessible role="img" aria-label={t('teams.invite.qrLabel', { url })} style={styles.qrCode}>
           <QRCode value={url} size={QR_SIZE} />
         </View>
         <InviteCode team={team} />
