@@ -20,8 +20,8 @@ export async function reopenGame(ctx, id) {
 
   const after = await loadGame(ctx, id);
   // Settling records a bracket's walkover again.
-  if (isFinished(after)) throw againstRule('games.walkoverStands');
-  if (status === 'scheduled' && game.status !== 'final' && after.startsAt > ctx.now)
+  if (after.forfeitedBy && after.forfeitedBy === game.forfeitedBy) throw againstRule('games.walkoverStands');
+  if (after.status === 'scheduled' && game.status !== 'final' && after.startsAt > ctx.now)
     await tellPlayers(ctx, [after], 'restored');
   await logGame(ctx, 'reopened', after);
   return after;

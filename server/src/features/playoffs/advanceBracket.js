@@ -6,6 +6,7 @@ import {
   hasEnteredResult,
   resolveBracket,
 } from '@pinnie/rules/playoffs';
+import { sql } from 'kysely';
 import difference from 'lodash/difference.js';
 import isMatch from 'lodash/isMatch.js';
 import { againstRule } from '../../platform/errors.js';
@@ -58,6 +59,15 @@ async function updateMatchGame(ctx, match) {
 async function revertWalkover(ctx, game) {
   await saveGame(ctx, game, { status: 'scheduled', forfeitedBy: null });
   await ctx.db.updateTable('bracketGames').set({ isWalkover: false }).where('gameId', '=', game.id).execute();
+}
+
+/** Marks the forfeits of the withdrawn `teamId` as walkovers, so that correcting an earlier round reverts them. */
+export async function markForfeitsAsWalkovers(ctx, teamId) {
+  await sql`
+    update bracket_games set is_walkover = true where game_id in (
+      select id from games
+      where (home_team_id = ${teamId} and forfeited_by = 'home') or (away_team_id = ${teamId} and forfeited_by = 'away')
+    )`.execute(ctx.db);
 }
 
 async function notifyChangedTeams(ctx, matches) {

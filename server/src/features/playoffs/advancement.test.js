@@ -197,3 +197,17 @@ test('a walkover is recorded when the advancing team already plays at that time'
   await campus.final(semifinal, 2, 1);
   assert.equal(await describeGame(final), 'Seed 1 vs Seed 2, forfeit');
 });
+
+test('a semifinal can be corrected after its winner has withdrawn from the final', async () => {
+  const { firstSemifinal, final, teams } = await playSemifinals();
+  await withdrawTeam(teams[0]);
+  await campus.final(firstSemifinal, 18, 21);
+  assert.equal(await describeGame(final), 'Seed 4 vs Seed 3, scheduled');
+});
+
+test('reopening a played game of a withdrawn team makes it a walkover', async () => {
+  const { teams, games } = await createPlayoffs(campus, 4);
+  await campus.final(games[0], 21, 18);
+  await withdrawTeam(teams[0]);
+  assert.equal((await reopenGame(games[0])).forfeitedBy, 'home');
+});

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import { syncLeagueCompletion } from '../leagues/completion.js';
-import { advanceBrackets } from './advanceBracket.js';
+import { advanceBrackets, markForfeitsAsWalkovers } from './advanceBracket.js';
 import { assertRoundOrder } from './roundOrder.js';
 
 export default {
@@ -21,5 +21,8 @@ export default {
     if (playoffGames.length) await assertRoundOrder(ctx, playoffGames);
   },
 
-  teamRemoved: (ctx, { leagueId }) => advanceBrackets(ctx, [leagueId]),
+  async teamRemoved(ctx, { teamId, leagueId }) {
+    await markForfeitsAsWalkovers(ctx, teamId);
+    await advanceBrackets(ctx, [leagueId]);
+  },
 };
