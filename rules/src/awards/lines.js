@@ -1,7 +1,7 @@
 // A line is one player's part in one finished game. `result` is null if they were on the roster but did not play,
 // and `teamResult` is always set. `teamScore` and `opponentScore` are null in a forfeit.
 
-export const FAIR_PLAY_RATING = 4;
+const FAIR_PLAY_RATING = 4;
 
 export const hasPlayed = line => line.result !== null;
 export const isWin = line => line.result === 'win';

@@ -1,19 +1,19 @@
 import { after, choice, clockTime, day, id, instant, line, listOf, phrase, record } from '../validation/index.js';
-import { endTimeField } from '../venues/schemas.js';
+import { createEndTimeField } from '../venues/schemas.js';
 
 export const CLOSURE_STATUSES = ['postponed', 'cancelled'];
 export const REASON_MAX = 160;
 export const MAKE_UPS_MAX = 500;
 const VENUES_MAX = 100;
 
-const venueList = () => listOf(line(80), VENUES_MAX).nullable();
+const createVenueListField = () => listOf(line(80), VENUES_MAX).nullable();
 
 /** Without `venues` a closure covers every venue, and without `fromTime` and `toTime` the whole day. */
 export const closureScopeSchema = record({
   date: day().required(),
   fromTime: clockTime().nullable(),
-  toTime: endTimeField().nullable(),
-  venues: venueList(),
+  toTime: createEndTimeField().nullable(),
+  venues: createVenueListField(),
   status: choice(CLOSURE_STATUSES).required(),
 });
 
@@ -24,7 +24,7 @@ export const makeUpQuerySchema = record({
   closureId: id().nullable(),
   firstDate: day().nullable(),
   lastDate: after(day().nullable(), 'firstDate', { orSame: true }),
-  venues: venueList(),
+  venues: createVenueListField(),
 });
 
 const hasDistinctGames = slots =>

@@ -1,6 +1,6 @@
 export { judgeScoreWrite, touchesScore } from './conflicts.js';
 export { settleLines } from './lineUp.js';
-export { SIDES, isFinished, otherSide, resultFor, sideOf, winnerSide } from './results.js';
+export { SIDES, isFinished, listTeamIds, otherSide, resultFor, sideOf, winnerSide } from './results.js';
 export {
   MAX_SCORE,
   addedPlayerSchema,

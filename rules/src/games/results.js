@@ -2,6 +2,8 @@ export const SIDES = ['home', 'away'];
 
 export const otherSide = side => (side === 'home' ? 'away' : 'home');
 export const sideOf = (game, teamId) => SIDES.find(side => game[`${side}TeamId`] === teamId);
+export const listTeamIds = game => [game.homeTeamId, game.awayTeamId].filter(Boolean);
+
 export const isFinished = game => game.status === 'final' || game.status === 'forfeit';
 
 /** 'win', 'loss' or 'tie' for one side, or null while the game does not count. */

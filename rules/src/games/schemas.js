@@ -18,11 +18,15 @@ import { GAME_STATUSES } from './status.js';
 const MAX_STAT_LINES = 200;
 export const MAX_SCORE = 999;
 
-const statValue = () => whole(0, MAX_SCORE);
+const createStatValueField = () => whole(0, MAX_SCORE);
 const score = () => whole(0, MAX_SCORE).nullable();
 const rating = () => whole(1, 5).nullable();
 
-const statLineSchema = record({ userId: id().required(), values: mapOf(statValue(), 20), sportsmanship: rating() });
+const statLineSchema = record({
+  userId: id().required(),
+  values: mapOf(createStatValueField(), 20),
+  sportsmanship: rating(),
+});
 
 export const newGameSchema = record({
   divisionId: id().required(),
@@ -70,7 +74,7 @@ export const createResultSchema = ({ isPlayoff }) =>
 /** One team's typed score and stats. `rows[playerIndex][statIndex]` is null for a blank cell. */
 export const teamStatsSchema = record({
   score: score().required(),
-  rows: listOf(yup.array(statValue().nullable()), MAX_STAT_LINES),
+  rows: listOf(yup.array(createStatValueField().nullable()), MAX_STAT_LINES),
 });
 
 export const checkInSchema = record({

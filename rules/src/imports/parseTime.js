@@ -1,11 +1,9 @@
+import { formatClock } from '../time/index.js';
 import { MINUTES_PER_DAY } from '../venues/index.js';
 
 const CLOCK_TIME = /^(\d{1,2})(?:[:.h]?(\d\d))?(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?\s*(?:m\.?)?)?$/i;
 const DAY_FRACTION = /^0[.,]\d+$/;
 const TRAILING_TIME = /^(.*?\d)(?:T|,? (?:at |@ )?)(\d{1,2}(?::\d\d.*|\s?[ap]\.?m\.?))$/i;
-
-const formatClock = minutes =>
-  [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
 
 /** Splits a cell such as "2/16/2027 7:00 PM" into its date and its time. The time is empty if the cell has none. */
 export const splitDateTime = text => text.match(TRAILING_TIME)?.slice(1) ?? [text, ''];

@@ -1,11 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
 import isMatch from 'lodash/isMatch.js';
 import keyBy from 'lodash/keyBy.js';
-import { isCalledOff, venueKey } from '../games/index.js';
+import { isCalledOff, listTeamIds, venueKey } from '../games/index.js';
 import { DAY_MS, addMinutes } from '../time/index.js';
 import { createProblem } from './readLine.js';
 
-const listTeamIds = game => [game.homeTeamId, game.awayTeamId];
 const getIdentity = (game, startsAt) => [...listTeamIds(game).sort(), +startsAt].join();
 const getUtcDay = game => Math.floor(game.startsAt / DAY_MS);
 

@@ -1,6 +1,6 @@
 import { choice, id, line, record, whole } from '../validation/index.js';
 
-export const LEADERBOARD_METRICS = ['fantasy', 'wins', 'games'];
+const LEADERBOARD_METRICS = ['fantasy', 'wins', 'games'];
 
 /** A ranking lists this many leaders. The user's own rank is exact at any depth. */
 export const MAX_LEADERS = 100;

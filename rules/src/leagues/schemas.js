@@ -15,7 +15,7 @@ import {
   record,
   whole,
 } from '../validation/index.js';
-import { endTimeField } from '../venues/schemas.js';
+import { createEndTimeField } from '../venues/schemas.js';
 import { requireUniqueNames } from './uniqueNames.js';
 
 export const LEAGUE_STATUSES = ['draft', 'open', 'active', 'playoffs', 'complete'];
@@ -30,7 +30,7 @@ const divisionSchema = record({
   maxTeams: whole(1, 200).required(),
   nights: listOf(whole(0, 6), 7),
   fromTime: clockTime().nullable(),
-  toTime: endTimeField().nullable(),
+  toTime: createEndTimeField().nullable(),
 });
 
 /** Every field that staff edit. It has no defaults, so that a partial update leaves omitted fields unchanged. */

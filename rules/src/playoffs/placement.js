@@ -2,13 +2,12 @@ import memoize from 'lodash/memoize.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import { venueKey } from '../games/venue.js';
-import { addDays, addMinutes, atLocal, weekdayOf } from '../time/index.js';
+import { addDays, addMinutes, atLocal, formatClock, weekdayOf } from '../time/index.js';
 import { findBlockedTime, getMinuteRange, getOpenRanges } from '../venues/availability.js';
 import { isFeeder } from './bracket.js';
 
 export const PLACEMENT_WINDOW_DAYS = 60;
 
-const formatClock = minute => [Math.floor(minute / 60), minute % 60].map(part => `${part}`.padStart(2, '0')).join(':');
 const isOverlapping = (first, second) => first.startsAt < second.endsAt && second.startsAt < first.endsAt;
 
 /** Lists the slots on `date` that lie within both the requested hours and each venue's own, earliest first. */

@@ -1,8 +1,8 @@
 import { clockTime, day, flag, id, line, listOf, phrase, record, whole } from '../validation/index.js';
-import { endTimeField } from '../venues/schemas.js';
+import { createEndTimeField } from '../venues/schemas.js';
 import { MAX_BRACKET_TEAMS } from './bracket.js';
 
-const distinctIds = max =>
+const createDistinctIdsField = max =>
   listOf(id(), max)
     .required()
     .test('distinct', phrase('validation.invalid'), ids => !ids || new Set(ids).size === ids.length);
@@ -11,14 +11,14 @@ export const placementSchema = record({
   firstDate: day().required(),
   nights: listOf(whole(0, 6), 7).default([]),
   fromTime: clockTime().required(),
-  toTime: endTimeField().required(),
+  toTime: createEndTimeField().required(),
   venues: listOf(line(80), 20).min(1).required(),
   oneRoundPerDay: flag().default(false),
 });
 
 /** `teamIds` are the seeds, best first. `tiesSettled` confirms their order where only names separate teams. */
 export const bracketSchema = placementSchema.shape({
-  divisionIds: distinctIds(50).min(1),
-  teamIds: distinctIds(MAX_BRACKET_TEAMS).min(2),
+  divisionIds: createDistinctIdsField(50).min(1),
+  teamIds: createDistinctIdsField(MAX_BRACKET_TEAMS).min(2),
   tiesSettled: flag().default(false),
 });

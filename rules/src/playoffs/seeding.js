@@ -5,13 +5,13 @@ import round from 'lodash/round.js';
 import { MAX_BRACKET_TEAMS } from './bracket.js';
 
 const countGames = team => team.wins + team.losses + team.ties;
-const perGame = getTotal => team => getTotal(team) / (countGames(team) || 1);
+const createPerGameMeasure = getTotal => team => getTotal(team) / (countGames(team) || 1);
 
 // Divisions can play different numbers of games, so teams of different divisions are compared by averages.
 const CROSS_DIVISION_MEASURES = [
-  perGame(team => team.points),
-  perGame(team => team.pointsFor - team.pointsAgainst),
-  perGame(team => team.pointsFor),
+  createPerGameMeasure(team => team.points),
+  createPerGameMeasure(team => team.pointsFor - team.pointsAgainst),
+  createPerGameMeasure(team => team.pointsFor),
 ];
 
 /** Returns the rule that keeps `team` out of the league's playoffs, or null. Ratings are compared to two decimals. */

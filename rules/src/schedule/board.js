@@ -1,15 +1,13 @@
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import { venueKey } from '../games/index.js';
+import { listTeamIds, venueKey } from '../games/index.js';
 import { MINUTE_MS } from '../time/index.js';
 import { phrase } from '../validation/index.js';
 import { findBlockedTime, getOpenRanges, isVenueClosed } from '../venues/index.js';
 import { getLocalInterval, hasOverlap } from './localTime.js';
 
 export const createProblem = (name, values) => phrase(`schedule.problems.${name}`, values);
-
-export const listTeamIds = game => [game.homeTeamId, game.awayTeamId].filter(Boolean);
 
 function locateEvent(event, timezone) {
   const minutes = (new Date(event.endsAt) - new Date(event.startsAt)) / MINUTE_MS;

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import meanBy from 'lodash/meanBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { weekStartOf } from '../time/index.js';
-import { listTeamIds } from './board.js';
+import { listTeamIds } from '../games/index.js';
 import { hasOverlap } from './localTime.js';
 import { LATE_START_MINUTE, getShareDeviation } from './objective.js';
 

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import { addDays } from '../time/index.js';
-import { listTeamIds } from './board.js';
+import { listTeamIds } from '../games/index.js';
 import { planDraft } from './planDraft.js';
 
 const EXTRA_WEEKS = [1, 2, 3, 4, 6, 8];

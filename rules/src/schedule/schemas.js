@@ -13,7 +13,7 @@ import {
   record,
   whole,
 } from '../validation/index.js';
-import { endTimeField } from '../venues/index.js';
+import { createEndTimeField } from '../venues/index.js';
 
 export const DRAFT_LIMITS = { days: 366, divisions: 500, venues: 100, games: 10_000, slots: 100_000, undoSteps: 100 };
 
@@ -42,7 +42,7 @@ export const draftSettingsSchema = record({
   ).default([]),
   weekdays: listOf(whole(0, 6), 7).min(1).default(DEFAULT_PLAYING_TIMES.weekdays),
   fromTime: clockTime().default(DEFAULT_PLAYING_TIMES.fromTime),
-  toTime: endTimeField().default(DEFAULT_PLAYING_TIMES.toTime),
+  toTime: createEndTimeField().default(DEFAULT_PLAYING_TIMES.toTime),
   meetings: whole(1, 2).default(1),
   gameCap: whole(1, 99).nullable().default(null),
   effort: choice(['default', 'thorough']).default('default'),

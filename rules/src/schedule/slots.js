@@ -3,7 +3,7 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { venueKey } from '../games/index.js';
-import { DAY_MS, MINUTE_MS, addDays, atLocal, weekdayOf } from '../time/index.js';
+import { DAY_MS, addDays, atLocal, formatClock, weekdayOf } from '../time/index.js';
 import { getMinuteRange, getOpenRanges } from '../venues/index.js';
 import { getLocalInterval } from './localTime.js';
 
@@ -48,8 +48,7 @@ const listStartMinutes = (venue, date, { hours, minutes }) =>
 export function buildSlots({ divisions, venues, timezone }, settings) {
   const getTimes = memoize(
     (date, startMinute, minutes) => {
-      const clock = new Date(startMinute * MINUTE_MS).toISOString().slice(11, 16);
-      const startsAt = atLocal(date, clock, timezone).toISOString();
+      const startsAt = atLocal(date, formatClock(startMinute), timezone).toISOString();
       return { startsAt, minutes, ...getLocalInterval(startsAt, minutes, timezone) };
     },
     (...parts) => parts.join(),

@@ -1,7 +1,7 @@
 import { choice, id, listOf, record } from '../validation/index.js';
 
 export const STAFF_ROLES = ['scorekeeper', 'admin'];
-export const MAX_ASSIGNED_LEAGUES = 200;
+const MAX_ASSIGNED_LEAGUES = 200;
 
 export const appointmentSchema = record({
   role: choice(STAFF_ROLES).required(),

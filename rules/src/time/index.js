@@ -10,6 +10,10 @@ export const dayOf = (instant, zone) => moment.tz(instant, zone).format('YYYY-MM
 /** The wall-clock time, `HH:mm`, of an instant in a time zone. */
 export const clockOf = (instant, zone) => moment.tz(instant, zone).format('HH:mm');
 
+/** Formats minutes after midnight as `HH:mm`. */
+export const formatClock = minutes =>
+  [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
+
 /** The instant at which a zone's clocks show `clock` on `day`. */
 export const atLocal = (day, clock, zone) => moment.tz(`${day}T${clock}`, zone).toDate();
 

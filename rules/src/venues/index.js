@@ -1,2 +1,8 @@
 export { MINUTES_PER_DAY, findBlockedTime, getMinuteRange, getOpenRanges, isVenueClosed } from './availability.js';
-export { MAX_BLOCKED_TIMES, blockedTimeSchema, blockedTimesSchema, endTimeField, venueSchema } from './schemas.js';
+export {
+  MAX_BLOCKED_TIMES,
+  blockedTimeSchema,
+  blockedTimesSchema,
+  createEndTimeField,
+  venueSchema,
+} from './schemas.js';

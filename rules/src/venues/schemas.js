@@ -4,7 +4,7 @@ import { after, clockTime, day, line, listOf, phrase, record, whole } from '../v
 export const MAX_BLOCKED_TIMES = 50;
 
 /** A `toTime` field that must follow its sibling `fromTime`. 00:00 is the end of the day. */
-export const endTimeField = () =>
+export const createEndTimeField = () =>
   clockTime().test(
     'after',
     phrase('validation.after'),
@@ -15,7 +15,7 @@ export const endTimeField = () =>
 const hoursSchema = record({
   weekdays: listOf(whole(0, 6), 7).min(1).required(),
   fromTime: clockTime().required(),
-  toTime: endTimeField().required(),
+  toTime: createEndTimeField().required(),
 });
 
 const closedDatesSchema = record({
@@ -40,7 +40,7 @@ export const blockedTimeSchema = record({
     .default(null)
     .test('exclusive', phrase('venues.needsDay'), (date, { parent }) => (date == null) !== (parent.weekday == null)),
   fromTime: clockTime().nullable().default(null),
-  toTime: endTimeField().nullable().default(null),
+  toTime: createEndTimeField().nullable().default(null),
 });
 
 export const blockedTimesSchema = record({ items: listOf(blockedTimeSchema, MAX_BLOCKED_TIMES).required() });

@@ -6,13 +6,7 @@ import { INFEASIBLE, getGameWeekCost, getInsertionCost } from './costs.js';
  * Inserts `game` in the cheapest feasible slot of `slots`, scanning from `startIndex` and stopping at one that costs
  * at most `sufficientCost`. Returns false if none is feasible.
  */
-export function tryInsertCheapest(
-  { timetable, transaction },
-  game,
-  slots,
-  startIndex = 0,
-  sufficientCost = -INFEASIBLE,
-) {
+function tryInsertCheapest({ timetable, transaction }, game, slots, startIndex = 0, sufficientCost = -INFEASIBLE) {
   let bestSlot = NONE;
   let bestCost = INFEASIBLE;
   for (let step = 0, index = startIndex; step < slots.length && bestCost > sufficientCost; step++, index++) {
@@ -61,7 +55,7 @@ function tryApplyPath({ transaction }, lastStep) {
  * Places `unplacedGame` by a shortest augmenting path: it takes the slot of a game that takes the slot of another, and
  * so on to a free slot. Games that a failed search reached are added to `deadEnds`, and later searches skip them.
  */
-export function tryAugment(search, unplacedGame, deadEnds) {
+function tryAugment(search, unplacedGame, deadEnds) {
   const { model, timetable } = search;
   const displacingSteps = new Map([[unplacedGame, null]]);
   for (const [game, previous] of displacingSteps) {

@@ -52,7 +52,7 @@ const sendShortTeamWarning = (ctx, { game, teamId, players, attendingCount, requ
     }),
   });
 
-export async function sendSchoolAlerts(ctx) {
+async function sendSchoolAlerts(ctx) {
   // A game that another transaction is cancelling or moving is locked, and is left for the next sweep.
   const games = await selectGames(ctx)
     .where(startsWithinLookahead(ctx.now))

@@ -1,3 +1,3 @@
 import { sendGameAlerts } from './gameAlerts.js';
 
-export const sweeps = { send_game_alerts: sendGameAlerts };
+export const sweeps = { sendGameAlerts };

@@ -1,4 +1,5 @@
-import { againstRule, firstOr404, notAllowed } from '../../platform/errors.js';
+import { againstRule, notAllowed } from '../../platform/errors.js';
+import { loadSchoolUser } from '../teams/queries.js';
 import { logClubChange } from './clubs.js';
 import { notifyAboutClub, publishClubChange } from './notices.js';
 import { assertCanManage, listUserIds, loadClub, lockClub } from './queries.js';
@@ -28,12 +29,7 @@ export async function requestMembership(ctx, clubId) {
 export async function setMemberState(ctx, clubId, userId, state) {
   const club = await lockClub(ctx, clubId);
   assertCanManage(club);
-  await firstOr404(
-    ctx.db
-      .selectFrom('users')
-      .select('id')
-      .where(eb => eb.and({ id: userId, schoolId: ctx.schoolId })),
-  );
+  await loadSchoolUser(ctx, userId);
   const previousState = await getMemberState(ctx, clubId, userId);
   if (previousState === state) return;
   if (!ctx.isAdmin && [previousState, state].includes('officer')) throw notAllowed('clubs.staffNameOfficers');

@@ -58,7 +58,7 @@ export async function loadClubDetail(ctx, clubId) {
 }
 
 /** Selects the club's rows in `states` as `m`, with the fields of `playerReply` from `users as u`. */
-export const selectMembers = (ctx, clubId, states) =>
+const selectMembers = (ctx, clubId, states) =>
   ctx.db
     .selectFrom('clubMembers as m')
     .innerJoin('users as u', 'u.id', 'm.userId')

@@ -13,7 +13,7 @@ const WAITLIST_POSITION = sql`(case when b.state = 'waitlisted' then (
 const countBookings = state => sql`(select count(*) from bookings where class_id = c.id and state = ${sql.lit(state)})`;
 
 /** Selects the school's class rows as `c`. */
-export const selectClassRows = ctx =>
+const selectClassRows = ctx =>
   ctx.db.selectFrom('fitnessClasses as c').selectAll('c').where('c.schoolId', '=', ctx.schoolId);
 
 /** Selects the school's classes as `c`, with the fields of `classReply`. */

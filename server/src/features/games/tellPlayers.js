@@ -1,4 +1,4 @@
-import { sideOf } from '@pinnie/rules/games';
+import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 import { notify } from '../notices/notify.js';
 import { activeMembers } from '../teams/queries.js';
@@ -25,9 +25,11 @@ export function gamesChanged(ctx, games) {
 
 /** For each active player in these games, the ones they are in. */
 export async function gamesByPlayer(ctx, games) {
+  const entries = games.flatMap(game => teamIdsOf([game]).map(teamId => ({ teamId, game })));
+  const entriesByTeam = groupBy(entries, 'teamId');
   const byPlayer = new Map();
   for (const { userId, teamId } of await activeMembers(ctx, teamIdsOf(games))) {
-    byPlayer.set(userId, [...(byPlayer.get(userId) ?? []), ...games.filter(game => sideOf(game, teamId))]);
+    byPlayer.set(userId, [...(byPlayer.get(userId) ?? []), ...entriesByTeam[teamId].map(entry => entry.game)]);
   }
   return byPlayer;
 }

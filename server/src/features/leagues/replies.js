@@ -1,6 +1,6 @@
 import { bool, number, text, time } from '../../platform/reply.js';
 
-export const divisionReply = {
+const divisionReply = {
   id: text,
   leagueId: text,
   name: text,

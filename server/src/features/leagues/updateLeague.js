@@ -1,11 +1,11 @@
 import { leagueSchema } from '@pinnie/rules/leagues';
 import { check } from '@pinnie/rules/validation';
-import { sql } from 'kysely';
 import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import { InvalidInput, againstRule } from '../../platform/errors.js';
 import { logChange } from '../changeLog/logChange.js';
 import { lockPlay } from '../standings/refreshStandings.js';
+import { ROSTER_SIZE } from '../teams/queries.js';
 import { assertSportExists } from './createLeague.js';
 import { saveDivisions } from './divisions.js';
 import { loadLeague } from './queries.js';
@@ -22,7 +22,7 @@ const loadTeams = (ctx, leagueId) =>
   ctx.db
     .selectFrom('teams as t')
     .select(['name', 'divisionId', 'withdrawnAt'])
-    .select(sql`(select count(*) from memberships where team_id = t.id and status = 'active')`.as('memberCount'))
+    .select(ROSTER_SIZE.as('memberCount'))
     .where('leagueId', '=', leagueId)
     .execute();
 

@@ -1,6 +1,7 @@
 import { getRosterState } from '@pinnie/rules/registration';
 import { sql } from 'kysely';
 import { divisionRow, leagueRow, visibleLeagues } from '../leagues/queries.js';
+import { ROSTER_SIZE } from '../teams/queries.js';
 
 /** Returns the teams whose `column` equals `id`, by name, each with its `memberCount` and `rosterState`. */
 export async function loadRegisteredTeams(ctx, column, id) {
@@ -11,7 +12,7 @@ export async function loadRegisteredTeams(ctx, column, id) {
     .select(['t.id', 't.name', 't.color', 't.divisionId', 't.captainId', 'l.minRoster'])
     .select(['t.withdrawnAt', 't.rosterConfirmedAt', 't.rosterRemindedAt'])
     .select(['g.name as groupName', 'captain.displayName as captainName'])
-    .select(sql`(select count(*) from memberships where team_id = t.id and status = 'active')`.as('memberCount'))
+    .select(ROSTER_SIZE.as('memberCount'))
     .where(column, '=', id)
     .orderBy('t.searchName')
     .execute();

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import { anyOf, rowsOf } from '../../platform/database.js';
 import { teamIdsOf } from '../games/queries.js';
+import { ROSTER_SIZE } from '../teams/queries.js';
 import { resolveVenues } from '../venues/queries.js';
 
 export const loadDivisions = (ctx, divisionIds) =>
@@ -69,7 +70,7 @@ async function loadTeams(ctx, divisionIds, otherTeamIds) {
     .innerJoin('leagues as l', 'l.id', 't.leagueId')
     .leftJoin('teamBlockedTimes as b', 'b.teamId', 't.id')
     .select(['t.id', 't.name', 't.divisionId', 't.withdrawnAt', 'l.minRoster', 'b.items as blockedTimes'])
-    .select(sql`(select count(*) from memberships where team_id = t.id and status = 'active')`.as('memberCount'))
+    .select(ROSTER_SIZE.as('memberCount'))
     .where(eb => eb('t.divisionId', '=', anyOf(divisionIds)).or('t.id', '=', anyOf(otherTeamIds)))
     .orderBy('t.searchName')
     .orderBy('t.id')

@@ -2,13 +2,14 @@ import { DAY_MS } from '@pinnie/rules/time';
 import { sql } from 'kysely';
 import { rowsOf } from '../../platform/database.js';
 import { loadHeadcounts } from '../attendance/queries.js';
+import { ROSTER_SIZE } from '../teams/queries.js';
 
 // An address that always bounces would otherwise keep every notice in the count forever.
 const FAILED_NOTICE_MAX_AGE_MS = 2 * DAY_MS;
 
 /** A condition on `teams as t` in `leagues as l`: the team can be scheduled. */
 export const IS_ELIGIBLE_TEAM = sql`t.withdrawn_at is null
-  and (select count(*) from memberships where team_id = t.id and status = 'active') >= l.min_roster`;
+  and ${ROSTER_SIZE} >= l.min_roster`;
 
 export async function countRows(ctx, table, condition) {
   const [{ count }] = await rowsOf(
