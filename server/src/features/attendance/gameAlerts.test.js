@@ -87,6 +87,9 @@ test('a reminder that is still queued when its game is cancelled is not delivere
   await sweepAt('17:05');
   await admin.patch(`/games/${game.id}`, { status: 'cancelled' });
   await server.runJobs();
-  assert.deepEqual(server.push.sentTo(home.captain.id).filter(push => push.kind === 'reminder'), []);
+  assert.deepEqual(
+    server.push.sentTo(home.captain.id).filter(push => push.kind === 'reminder'),
+    [],
+  );
   assert.equal(server.mailbox.sentTo(home.captain.email).length, 1);
 });
