@@ -29,7 +29,7 @@ const installable = VitePWA({
   },
 });
 
-const brotli = defineAlgorithm('brotliCompress', { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } });
+const brotli = defineAlgorithm('brotliCompress', { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } });
 
 export default defineConfig(({ mode }) =>
   mergeConfig(reactNativeWeb(mode), {

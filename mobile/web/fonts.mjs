@@ -1,6 +1,7 @@
 import { mkdir, readFile, readdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import range from 'lodash/range.js';
 import subsetFont from 'subset-font';
 
 const require = createRequire(import.meta.url);
@@ -35,7 +36,11 @@ async function iconsInUse() {
   return String.fromCodePoint(...new Set(names.filter(name => Object.hasOwn(glyphs, name)).map(name => glyphs[name])));
 }
 
-const LATIN = String.fromCodePoint(...Array.from({ length: 0x2200 + 0x20 }, (_, code) => code).slice(0x20));
+const listCharacters = (firstCode, lastCode) => String.fromCodePoint(...range(firstCode, lastCode + 1));
+
+// page.css gives the extended files this `unicode-range`, so a browser loads them only for a name that needs them.
+const LATIN_EXTENDED = listCharacters(0x100, 0x1fff);
+const LATIN = listCharacters(0x20, 0xff) + listCharacters(0x2000, 0x221f);
 
 /** Writes the web's fonts. A build keeps only the icons in use: a hundredth of the font. */
 export function webFonts() {
@@ -56,7 +61,9 @@ export function webFonts() {
       await mkdir(inApp('build/fonts'), { recursive: true });
       await write('MaterialDesignIcons', require.resolve(`${ICONS}/fonts/MaterialDesignIcons.ttf`), await iconsInUse());
       for (const file of (await readdir(inApp('src/assets/fonts'))).filter(name => name.endsWith('.ttf'))) {
-        await write(path.basename(file, '.ttf'), inApp('src/assets/fonts', file), LATIN);
+        const [fontName, sourcePath] = [path.basename(file, '.ttf'), inApp('src/assets/fonts', file)];
+        await write(fontName, sourcePath, LATIN);
+        await write(`${fontName}-Extended`, sourcePath, LATIN_EXTENDED);
       }
     },
   };

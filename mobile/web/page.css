@@ -4,9 +4,21 @@
   src: url('../build/fonts/Outfit-Regular.woff2');
 }
 @font-face {
+  font-family: Outfit-Regular;
+  font-display: swap;
+  src: url('../build/fonts/Outfit-Regular-Extended.woff2');
+  unicode-range: U+0100-1FFF;
+}
+@font-face {
   font-family: Outfit-Medium;
   font-display: swap;
   src: url('../build/fonts/Outfit-Medium.woff2');
+}
+@font-face {
+  font-family: Outfit-Medium;
+  font-display: swap;
+  src: url('../build/fonts/Outfit-Medium-Extended.woff2');
+  unicode-range: U+0100-1FFF;
 }
 @font-face {
   font-family: Outfit-SemiBold;
@@ -14,14 +26,32 @@
   src: url('../build/fonts/Outfit-SemiBold.woff2');
 }
 @font-face {
+  font-family: Outfit-SemiBold;
+  font-display: swap;
+  src: url('../build/fonts/Outfit-SemiBold-Extended.woff2');
+  unicode-range: U+0100-1FFF;
+}
+@font-face {
   font-family: Outfit-Bold;
   font-display: swap;
   src: url('../build/fonts/Outfit-Bold.woff2');
 }
 @font-face {
+  font-family: Outfit-Bold;
+  font-display: swap;
+  src: url('../build/fonts/Outfit-Bold-Extended.woff2');
+  unicode-range: U+0100-1FFF;
+}
+@font-face {
   font-family: Outfit-ExtraBold;
   font-display: swap;
   src: url('../build/fonts/Outfit-ExtraBold.woff2');
+}
+@font-face {
+  font-family: Outfit-ExtraBold;
+  font-display: swap;
+  src: url('../build/fonts/Outfit-ExtraBold-Extended.woff2');
+  unicode-range: U+0100-1FFF;
 }
 @font-face {
   font-family: MaterialDesignIcons;
