@@ -98,6 +98,7 @@ create table teams (
 );
 create index on teams (division_id);
 create index on teams (captain_id);
+create index on teams (search_name);
 create index on teams (group_id) where group_id is not null;
 create index teams_search on teams using gin (search_name gin_trgm_ops);
 

@@ -107,7 +107,6 @@ create table game_players (
   foreign key (school_id, user_id) references enrollments (school_id, user_id) on delete set null (user_id)
 );
 create index on game_players (user_id, starts_at);
-create index on game_players (league_id) where result is not null;
 create index on game_players (team_id);
 
 create table lifetime_stats (

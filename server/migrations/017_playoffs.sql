@@ -11,6 +11,7 @@ create index on brackets (league_id);
 alter table divisions
   add column bracket_id uuid,
   add foreign key (school_id, bracket_id) references brackets (school_id, id) on delete set null (bracket_id);
+create index on divisions (bracket_id) where bracket_id is not null;
 
 create table bracket_seeds (
   school_id uuid not null,

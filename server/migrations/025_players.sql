@@ -33,4 +33,4 @@ create index directory_by_games on lifetime_stats (school_id, sport, games, user
 create index directory_by_wins on lifetime_stats (school_id, sport, wins, user_id);
 create index directory_by_points on lifetime_stats (school_id, sport, points, user_id);
 create index directory_by_sportsmanship on lifetime_stats (school_id, sport, coalesce(sportsmanship_avg, 0), user_id);
-create index directory_by_email on users using gin (email gin_trgm_ops);
+create index directory_by_email on users (email collate "C");

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { errorReply } from './platform/errorReplies.js';
 import { translatorFor } from './platform/language.js';
@@ -5,6 +6,8 @@ import { addRoute } from './platform/routes.js';
 import { webApp } from './platform/webApp.js';
 
 const BODY_LIMIT = 256 * 1024;
+// A reply under the threshold fits in TCP's initial window of ten segments, so compressing it saves no round trip.
+const COMPRESSION = { threshold: 14_000, encodings: ['gzip'], zlibOptions: { level: 1 }, globalDecompression: false };
 
 // A path or query can hold a token, and a database error the values of a row, so neither is logged.
 const describeRequest = request => ({ method: request.method, route: request.routeOptions.url, ip: request.ip });
@@ -50,7 +53,10 @@ export async function buildServer(parts, { webRoot } = {}) {
     done();
   });
 
-  for (const route of features.routes) addRoute(app, parts, route);
+  await app.register(async api => {
+    await api.register(compress, COMPRESSION);
+    for (const route of features.routes) addRoute(api, parts, route);
+  });
   await app.register(webApp, { root: webRoot, publicUrl: settings.publicUrl });
 
   live.attach(app.server, parts);

@@ -1,3 +1,4 @@
+import { addMinutes } from '@pinnie/rules/time';
 import { sql } from 'kysely';
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import { containing } from '../../platform/database.js';
@@ -5,11 +6,14 @@ import { noSession } from '../../platform/errors.js';
 import { endSessions } from '../../platform/sessions.js';
 import { leaveSchool } from '../schools/joinSchool.js';
 
+// A key is dated when its transaction starts, and becomes visible only when that commits.
+const MAX_TRANSACTION_MINUTES = 60;
+
 /**
  * Removes each top-level field that mentions `user` from the replies stored for other users' idempotency keys.
  * The keys stay, so a repeated write still takes effect only once.
  */
-function scrubStoredReplies(ctx, user) {
+function scrubStoredReplies(ctx, user, keyCondition) {
   const identifiers = [user.id, user.email, user.displayName].map(value => JSON.stringify(value).slice(1, -1));
   const wholeWordPattern = `(?<![[:alnum:]])(${identifiers.map(escapeRegExp).join('|')})(?![[:alnum:]])`;
   return sql`
@@ -17,14 +21,20 @@ function scrubStoredReplies(ctx, user) {
       select coalesce(json_object_agg(field.key, field.value), '{}')::text from json_each(k.reply::json) field
       where field.value::text !~ ${wholeWordPattern}
     )
-    where k.reply like any(${identifiers.map(containing)}) and k.user_id in (
+    where ${keyCondition} and k.reply like any(${identifiers.map(containing)}) and k.user_id in (
       select peer.user_id from enrollments own join enrollments peer using (school_id) where own.user_id = ${user.id}
     )`.execute(ctx.db);
 }
 
-// A write whose URL contains a deleted user's id cannot take effect again, so its key is no longer needed.
-const deleteKeysForUserUrls = (ctx, userId) =>
-  ctx.db.deleteFrom('idempotencyKeys').where('request', 'like', containing(userId)).execute();
+/** Removes `user` from every idempotency key, or from those created after `since`. */
+async function scrubIdempotencyKeys(ctx, user, since) {
+  const keyCondition = since ? sql`k.created_at > ${since}` : sql`true`;
+  // A write whose URL contains a deleted user's id cannot take effect again, so its key is no longer needed.
+  await sql`delete from idempotency_keys k where ${keyCondition} and request like ${containing(user.id)}`.execute(
+    ctx.db,
+  );
+  await scrubStoredReplies(ctx, user, keyCondition);
+}
 
 const scrubScoreWrites = (ctx, userId) =>
   sql`
@@ -48,17 +58,14 @@ async function scrubLinks(ctx, userId) {
  * the text and JSON columns that foreign keys cannot reach.
  */
 export async function deleteAccount(ctx) {
+  const userQuery = ctx.db.selectFrom('users').select(['id', 'email', 'displayName']).where('id', '=', ctx.user.id);
+  // The scan of all keys precedes `leaveSchool`, whose lock blocks score entry. Only recent keys are scanned under it.
+  await scrubIdempotencyKeys(ctx, await userQuery.executeTakeFirstOrThrow(() => noSession()));
   if (ctx.school) await leaveSchool(ctx);
-  const user = await ctx.db
-    .selectFrom('users')
-    .select(['id', 'email', 'displayName'])
-    .where('id', '=', ctx.user.id)
-    .forUpdate()
-    .executeTakeFirstOrThrow(() => noSession());
+  const user = await userQuery.forUpdate().executeTakeFirstOrThrow(() => noSession());
 
   await ctx.announce('deletingAccount', { userId: user.id });
-  await deleteKeysForUserUrls(ctx, user.id);
-  await scrubStoredReplies(ctx, user);
+  await scrubIdempotencyKeys(ctx, user, addMinutes(ctx.now, -MAX_TRANSACTION_MINUTES));
   await scrubScoreWrites(ctx, user.id);
   await scrubLinks(ctx, user.id);
   await endSessions(ctx, user.id);

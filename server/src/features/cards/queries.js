@@ -1,9 +1,8 @@
 import { summarizeCard } from '@pinnie/rules/cards';
-import { fold } from '@pinnie/rules/text';
 import { CompiledQuery, sql } from 'kysely';
-import { containing } from '../../platform/database.js';
 import { notAllowed, notFound } from '../../platform/errors.js';
 import { playerColumns } from '../accounts/replies.js';
+import { matchPlayerName } from '../players/search.js';
 
 const SEARCH_LIMIT = 20;
 const SUGGESTION_GAME_COUNT = 3;
@@ -50,7 +49,7 @@ export async function searchCards(ctx, { q }) {
     .$if(!ctx.isAdmin, query => query.where('u.cardPrivate', '=', false))
     .where('u.schoolId', '=', ctx.schoolId)
     .where('u.id', '!=', ctx.user.id)
-    .where(eb => (q ? eb('u.searchName', 'like', containing(fold(q))) : eb('u.id', '=', selectRecentPlayerIds(ctx))))
+    .where(eb => (q ? matchPlayerName(q) : eb('u.id', '=', selectRecentPlayerIds(ctx))))
     .orderBy('u.searchName')
     .limit(SEARCH_LIMIT)
     .execute();

@@ -42,14 +42,15 @@ function createFilterConditions(ctx) {
     select from memberships m join teams t on t.id = m.team_id
     where m.user_id = u.id and m.status = 'active' and ${isCurrentTeam}
   )`;
+  const requiredWaivers = sql`select from waivers w where w.school_id = ${ctx.schoolId} and w.is_required`;
   return {
     onTeam,
     noTeam: sql`not ${onTeam}`,
     captain: sql`exists (select from teams t where t.captain_id = u.id and ${isCurrentTeam})`,
-    noWaiver: sql`exists (
-      select from waivers w where w.school_id = ${ctx.schoolId} and w.is_required
-        and not exists (select from waiver_acceptances where waiver_id = w.id and user_id = u.id)
-    )`,
+    // The first condition is evaluated once, and avoids scanning every user at a school with no required waiver.
+    noWaiver: sql`(exists (${requiredWaivers}) and exists (
+      ${requiredWaivers} and not exists (select from waiver_acceptances where waiver_id = w.id and user_id = u.id)
+    ))`,
     suspended: sql`u.id = any(array(select user_id from suspensions where user_id is not null and ${matchActiveSuspensions(ctx)}))`,
     ejected: sql`u.id = any(array(select user_id from ejections where school_id = ${ctx.schoolId} and decided_at is null))`,
   };

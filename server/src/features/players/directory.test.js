@@ -33,6 +33,10 @@ test('search ignores term order and punctuation', async () => {
   assert.deepEqual(await listNames({ q: 'O’Brien, Sean' }), ["Seán O'Brien"]);
 });
 
+test('a two-letter search matches only the start of a word', async () => {
+  assert.deepEqual([await listNames({ q: 'mu' }), await listNames({ q: 'oz' })], [['Lucía Muñoz'], []]);
+});
+
 test('search matches the start of an email address', async () => {
   assert.deepEqual(await listNames({ q: 'LM42@' }), ['Lucía Muñoz']);
 });

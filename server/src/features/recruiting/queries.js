@@ -1,9 +1,8 @@
 import { isRosterOpen } from '@pinnie/rules/leagues';
-import { fold } from '@pinnie/rules/text';
 import { sql } from 'kysely';
-import { containing } from '../../platform/database.js';
 import { firstOr404 } from '../../platform/errors.js';
 import { playerColumns } from '../accounts/replies.js';
+import { matchPlayerName } from '../players/search.js';
 import { assertCanManage } from '../teams/access.js';
 import { selectTeam, selectTeamSummaries } from '../teams/queries.js';
 
@@ -66,7 +65,7 @@ export async function searchCandidates(ctx, teamId, { q }) {
     .$if(ctx.isAdmin, query => query.select('u.email'))
     .$if(!ctx.isAdmin, query => query.where('u.cardPrivate', '=', false))
     .where('u.schoolId', '=', ctx.schoolId)
-    .where('u.searchName', 'like', containing(fold(q)))
+    .where(matchPlayerName(q))
     .orderBy('u.searchName')
     .limit(SEARCH_LIMIT)
     .execute();
