@@ -10,6 +10,8 @@ import { insertMany } from '../../server/src/platform/database.js';
 import { teamNamesFor } from './names.js';
 import { seasonOf } from './plans.js';
 
+const FIRST_TEAM_COLORS = { soccer: 'green', volleyball: 'purple', hockey: 'blue', dodgeball: 'red' };
+
 function leagueRow({ school, today }, plan) {
   const firstDate = addDays(today, plan.night - 7 * plan.weeksAgo);
   const at = (days, clock) => atLocal(addDays(firstDate, days), clock, school.timezone);
@@ -35,9 +37,11 @@ function leagueRow({ school, today }, plan) {
   };
 }
 
-function teamsOf({ random, groups, recruit }, plan, league, divisions) {
+function buildTeams({ random, groups, recruit }, plan, league, divisions) {
   const names = plan.teamNames ?? teamNamesFor(plan.sport);
   const pool = recruit(plan);
+  const colorOffset = PINNIE_COLORS.indexOf(FIRST_TEAM_COLORS[plan.sport] ?? 'yellow');
+  const mayaStrength = plan.mayaWins ? 1.5 : 1.2;
   return divisions
     .flatMap(division => range(plan.divisions[division.name]).map(() => division))
     .map((division, index) => {
@@ -51,7 +55,7 @@ function teamsOf({ random, groups, recruit }, plan, league, divisions) {
         divisionId: division.id,
         name,
         searchName: fold(name),
-        color: group?.color ?? PINNIE_COLORS[index % PINNIE_COLORS.length],
+        color: group?.color ?? PINNIE_COLORS[(index + colorOffset) % PINNIE_COLORS.length],
         captainId: players[0].id,
         groupId: group?.id ?? null,
         groupApproved: Boolean(group),
@@ -61,7 +65,8 @@ function teamsOf({ random, groups, recruit }, plan, league, divisions) {
         rosterConfirmedAt: players.length === plan.roster ? league.regOpens : null,
         createdAt: league.regOpens,
         players,
-        strength: plan.maya && index === 0 ? 1.2 : 0.85 + random.next() * 0.3,
+        starPlayer: players[(index + (plan.starIndex ?? 0)) % Math.min(players.length, 3)],
+        strength: plan.maya && index === 0 ? mayaStrength : 0.85 + random.next() * 0.3,
       };
     });
 }
@@ -107,7 +112,7 @@ export async function addLeague(ctx, campus, plan) {
     position,
     maxTeams: 8,
   }));
-  const teams = teamsOf(campus, plan, league, divisions);
+  const teams = buildTeams(campus, plan, league, divisions);
   const games = (plan.isOpen ? [] : divisions).flatMap(({ id, position }) =>
     fixturesOf(
       campus,
@@ -133,7 +138,7 @@ export async function addLeague(ctx, campus, plan) {
   await insertMany(
     ctx.db,
     'teams',
-    teams.map(team => omit(team, 'players', 'strength')),
+    teams.map(team => omit(team, 'players', 'starPlayer', 'strength')),
   );
   await insertMany(ctx.db, 'memberships', memberships);
   await insertMany(ctx.db, 'games', games);

@@ -22,6 +22,10 @@ const BY_SPORT = {
   volleyball: list('Set for Life, Block Party, Serves You Right, Ace Inhibitors, Net Results, Dig Deep'),
   football: list('Capture the Flag, Fourth and Long, Blitz Quiz, Hail Marys, Pick Six, Red Zone Rebels'),
   softball: list('Base Invaders, Bat Attitudes, Pop Quiz, Diamond Cutters, Foul Play, Short Stops'),
+  hockey: list('Puck Dynasty, Stick Figures, Sin Bin, Zamboni Drivers, Slap Happy, Top Shelf, Icing Optional'),
+  kickball: list('Just for Kicks, Recess Rejects, Sole Mates, Rubber Souls, Alive and Kicking, Bunt Cakes'),
+  dodgeball: list('Moving Targets, Duck and Cover, Dodge Fathers, Near Misses, Catch These Hands, Wrench Crew'),
+  ultimate: list('Disc Jockeys, Huck Finns, Flying Saucers, Hammer Time, Floppy Discs'),
 };
 
 export const teamNamesFor = sport => [...(BY_SPORT[sport] ?? []), ...ANY_SPORT];

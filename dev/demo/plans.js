@@ -16,14 +16,17 @@ const plan = (key, name, sport, weeksAgo, fields) => ({
  * The demo's leagues. Each played its first round `weeksAgo`, `night` days after today's weekday, and one a week since.
  * `maya` puts the test logins on its first team, and `isLive` starts today's games in the current hour. A finished
  * league, or one that `isInPlayoffs`, has a bracket of `bracketSize` teams, which that first team wins if `mayaWins`.
+ * `starIndex` is the roster index of the first team's best player, by default its captain. `isTheoRival` puts Theo
+ * on the second team, and `firstTeamForm` fixes the first team's wins and losses in order.
  */
 export const LEAGUE_PLANS = [
-  plan('oldSoccer', 'Co-Rec Soccer', 'soccer', 70, { venues: ['North Field'], roster: 9, maya: true }),
+  plan('oldSoccer', 'Co-Rec Soccer', 'soccer', 70, { venues: ['North Field'], roster: 9, maya: true, starIndex: 2 }),
   plan('oldBasketball', 'Co-Rec Basketball', 'basketball', 57, {
     venues: COURTS,
     divisions: { Open: 8 },
     bracketSize: 8,
     maya: true,
+    isTheoRival: true,
   }),
   plan('oldGreek', 'Greek Dodgeball', 'dodgeball', 56, { venues: ['Court 4'], isGroupLeague: true }),
   plan('threes', '3v3 Basketball', 'basketball', 42, { venues: COURTS, roster: 4, maya: true, mayaWins: true }),
@@ -35,7 +38,12 @@ export const LEAGUE_PLANS = [
     maya: true,
     mayaWins: true,
   }),
-  plan('lastVolleyball', 'Open Volleyball', 'volleyball', 16, { venues: ['Court 4'], night: -2, maya: true }),
+  plan('lastVolleyball', 'Open Volleyball', 'volleyball', 16, {
+    venues: ['Court 4'],
+    night: -2,
+    maya: true,
+    starIndex: 1,
+  }),
   plan('lastGreek', 'Greek Flag Football', 'football', 16, {
     venues: ['South Field'],
     roster: 9,
@@ -46,6 +54,7 @@ export const LEAGUE_PLANS = [
     venues: COURTS,
     divisions: { Competitive: 8, Recreational: 8 },
     maya: true,
+    firstTeamForm: 'WLWWW',
   }),
   plan('soccer', 'Co-Rec Soccer', 'soccer', 4, { venues: ['North Field'], divisions: { Open: 8 }, roster: 9 }),
   plan('greek', 'Greek Volleyball', 'volleyball', 4, {

@@ -41,10 +41,10 @@ function inventResult(random, game, sport, teamsById, winnerId) {
     const team = teamsById.get(game[`${side}TeamId`]);
     const lines = team.players
       .filter((_, index) => index < 3 || random.chance(0.88))
-      .map((player, index) => ({
+      .map(player => ({
         teamId: team.id,
         userId: player.id,
-        statValues: statLine(random, sport, share * team.strength * (index === 0 ? 2 : 0.9)),
+        statValues: statLine(random, sport, share * team.strength * (player === team.starPlayer ? 2 : 0.9)),
       }));
     result.lines.push(...lines);
     result[`${side}Score`] = sumBy(lines, line => pointsOf(sport, line.statValues));
@@ -59,7 +59,7 @@ function inventResult(random, game, sport, teamsById, winnerId) {
 
 /**
  * Invents box scores for stored games of one league and settles them. A game whose `status` is in_progress stays so,
- * and the rest become final. `winnerId` is a team that wins whichever of them it is in.
+ * and the rest become final. `winnerId` is a team that wins whichever of them it is in; a game may have its own.
  */
 export async function playGames(ctx, random, league, games, { winnerId } = {}) {
   const sport = BUILT_IN_SPORTS.find(({ key }) => key === league.sport);
@@ -67,7 +67,7 @@ export async function playGames(ctx, random, league, games, { winnerId } = {}) {
   const rating = () => random.pick([3, 4, 4, 5, 5, 5]);
   const players = [];
   const rows = games.map(game => {
-    const { lines, ...score } = inventResult(random, game, sport, teamsById, winnerId);
+    const { lines, ...score } = inventResult(random, game, sport, teamsById, game.winnerId ?? winnerId);
     players.push(...lines.map(line => ({ ...line, schoolId: ctx.schoolId, gameId: game.id, checkedIn: true })));
     return game.status === 'in_progress'
       ? { id: game.id, ...score, status: 'in_progress', homeRating: null, awayRating: null, finishedAt: null }

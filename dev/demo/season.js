@@ -1,7 +1,16 @@
+import { otherSide, sideOf } from '@pinnie/rules/games';
 import { DAY_MS } from '@pinnie/rules/time';
 import { settleGames } from '../../server/src/features/games/settleGames.js';
 import { updateMany } from '../../server/src/platform/database.js';
 import { playGames } from './results.js';
+
+/** Returns the winner that the plan's `firstTeamForm` dictates for `game`, or undefined if chance decides it. */
+function getPlannedWinnerId({ plan, teams: [firstTeam], games }, game) {
+  const side = sideOf(game, firstTeam.id);
+  if (!plan.firstTeamForm || !side) return undefined;
+  const gameIndex = games.filter(candidate => sideOf(candidate, firstTeam.id)).indexOf(game);
+  return plan.firstTeamForm[gameIndex] === 'L' ? game[`${otherSide(side)}TeamId`] : firstTeam.id;
+}
 
 /** Plays a league's fixtures up to this moment, with the odd forfeit. With `leaveOne`, a recent score is still missing. */
 export async function playUntilNow(ctx, { random, now }, league, { leaveOne } = {}) {
@@ -27,6 +36,10 @@ export async function playUntilNow(ctx, { random, now }, league, { leaveOne } = 
     ctx,
     random,
     league,
-    played.map(game => ({ ...game, status: game.endsAt > now ? 'in_progress' : 'final' })),
+    played.map(game => ({
+      ...game,
+      winnerId: getPlannedWinnerId(league, game),
+      status: game.endsAt > now ? 'in_progress' : 'final',
+    })),
   );
 }

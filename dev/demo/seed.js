@@ -23,6 +23,13 @@ const STEPS = new URL('./steps/', import.meta.url);
 /** Nobody is connected while a campus is generated. */
 export const NOBODY_LISTENING = { publish() {}, toUsers() {}, closeSessions() {}, reconnect() {}, close() {} };
 
+/** Returns the players for the league of `plan`, in the order in which its rosters are filled. */
+function listRecruits({ random, students, maya, theo }, plan) {
+  const recruits = random.shuffle(students);
+  if (!plan.maya) return recruits;
+  return [maya, ...recruits].toSpliced(plan.isTheoRival ? plan.roster : 1, 0, theo);
+}
+
 async function addBasics(ctx, campus) {
   const { random } = campus;
   const passwordHash = await ctx.parts.passwords.hash(DEMO_PASSWORD);
@@ -40,7 +47,7 @@ async function addBasics(ctx, campus) {
     campus.groups.map(group => omit(group, 'teamName')),
   );
 
-  campus.recruit = plan => [...(plan.maya ? [campus.maya, campus.theo] : []), ...random.shuffle(campus.students)];
+  campus.recruit = plan => listRecruits(campus, plan);
   campus.leagues = {};
   for (const plan of LEAGUE_PLANS) {
     campus.leagues[plan.key] = await addLeague(ctx, campus, plan);
