@@ -8,19 +8,26 @@ import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 
-/** A `hero` for `Screen`: the crest of `name` in `color`, with `badges`, `subtitle` and `actions`. */
-const CrestHero = ({ name, color, subtitle, badges, actions }) => {
+/**
+ * A `hero` for `Screen`: the crest of `name` in `color`, with `badges`, `subtitle` and `actions`. `icons` go in the
+ * toolbar, and `children` under the name.
+ */
+const CrestHero = ({ name, color, subtitle, badges, actions, icons, children }) => {
   const { isWide } = useLayout();
   const actionRow = actions && <Row wrap>{actions}</Row>;
   return (
     <Stack style={[styles.hero, isWide && styles.wideHero]}>
-      <BackButton style={styles.backButton} />
+      <Row gap="xs" style={styles.toolbar}>
+        <BackButton />
+        <Stack grow />
+        {icons}
+      </Row>
       <Row gap="lg">
         <View>
           <View style={styles.glow}>
             <Glow color={pinnieColors[color]} opacity={0.28} />
           </View>
-          <Pinnie name={name} color={color} size={isWide ? 84 : 68} />
+          <Pinnie name={name} color={color} size={isWide ? 96 : 76} />
         </View>
         <Stack gap="xs" grow>
           {badges && <Row wrap>{badges}</Row>}
@@ -28,6 +35,7 @@ const CrestHero = ({ name, color, subtitle, badges, actions }) => {
             {name}
           </Text>
           <Text tone="muted">{subtitle}</Text>
+          {children}
         </Stack>
         {isWide && actionRow}
       </Row>
@@ -37,9 +45,16 @@ const CrestHero = ({ name, color, subtitle, badges, actions }) => {
 };
 
 const styles = StyleSheet.create({
-  hero: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.lg, paddingTop: space.md },
+  hero: {
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    padding: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xl,
+  },
   wideHero: { paddingHorizontal: space.xxl + space.xs, paddingVertical: space.xl },
-  backButton: { marginLeft: -space.md, marginBottom: -space.sm },
+  toolbar: { marginHorizontal: -space.md },
   glow: { position: 'absolute', top: -80, right: -120, bottom: -80, left: -120, pointerEvents: 'none' },
 });
 

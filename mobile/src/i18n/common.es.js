@@ -84,7 +84,7 @@ export default {
     cup: 'Copa de grupos',
     champions: 'Salón de campeones',
     you: 'Tú',
-    inbox: 'Avisos',
+    inbox: 'Bandeja',
     settings: 'Ajustes',
     run: 'Operar',
     tonight: 'Esta noche',

@@ -1,5 +1,10 @@
 export default {
   tagline: 'Find a team. Never miss a game.',
+  features: {
+    leagues: { title: 'Every league on campus', body: 'Schedules, live scores, standings and cancellations.' },
+    card: { title: 'Your own player card', body: 'Lifetime stats, trophies and achievements.' },
+    campus: { title: 'Classes and clubs', body: 'Reserve a spot, or find people who play what you do.' },
+  },
   signIn: 'Sign in',
   signUp: 'Sign up',
   signOut: 'Sign out',

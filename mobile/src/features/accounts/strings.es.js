@@ -1,5 +1,10 @@
 export default {
   tagline: 'Encuentra equipo. No te pierdas ni un partido.',
+  features: {
+    leagues: { title: 'Todas las ligas del campus', body: 'Calendarios, marcadores en vivo, tablas y cancelaciones.' },
+    card: { title: 'Tu tarjeta de jugador', body: 'Estadísticas de toda tu carrera, trofeos y logros.' },
+    campus: { title: 'Clases y clubes', body: 'Reserva un lugar o encuentra con quién practicar.' },
+  },
   signIn: 'Iniciar sesión',
   signUp: 'Registrarme',
   signOut: 'Cerrar sesión',

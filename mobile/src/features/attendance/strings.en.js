@@ -1,5 +1,6 @@
 export default {
   title: "Who's coming",
+  question: 'Can you play?',
   yes: "I'm in",
   no: "Can't make it",
   selected: '{{label}}, your answer',

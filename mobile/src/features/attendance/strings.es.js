@@ -1,5 +1,6 @@
 export default {
   title: 'Quién viene',
+  question: '¿Puedes jugar?',
   yes: 'Voy',
   no: 'No puedo ir',
   selected: '{{label}}, tu respuesta',

@@ -4,6 +4,9 @@ import { useList, useMe, useRead } from '../../api';
 const STAFF_OPTIONS = { topics: ['staff:achievements'] };
 export const SEEN_AWARDS_RECORD = 'seenAwards';
 
+/** The path that opens the achievement with this `code` on the user's own card. */
+export const getAchievementPath = code => `/me?tab=achievements&achievement=${encodeURIComponent(code)}`;
+
 export const usePlayerAwards = userId =>
   useRead(`/cards/${userId}/awards`, { topics: [`player:${userId}`, 'achievements'] });
 

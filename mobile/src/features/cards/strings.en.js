@@ -130,7 +130,6 @@ export default {
   ownEmptyBody: 'Play one game to put stats on your card and unlock First Game.',
   noGames: 'No games yet',
   noGamesBody: 'Stats appear after the first final score.',
-  browseLeagues: 'Find a league',
   activity: {
     privacy: 'Only you can see your activity.',
     unlocked: 'Unlocked {{title}}',

@@ -3,12 +3,12 @@ export default {
   matchup: '{{home}} vs {{away}}',
   versus: 'vs',
   playoff: 'Eliminatorias',
-  championship: 'Campeonato',
+  championship: 'Gran final',
   details: 'Detalles',
   venue: 'Sede',
   knownVenues: 'Sedes conocidas',
   starts: 'Inicio',
-  standingsAndSchedule: 'Clasificación y calendario',
+  standingsAndSchedule: 'Tabla y calendario',
   result: {
     win: '{{winner}} ganó por {{margin}}',
     tie: 'El partido acabó en empate',
@@ -62,7 +62,7 @@ export default {
   callOff: {
     cancel: {
       title: '¿Cancelar este partido?',
-      body: 'No se jugará ni contará en la clasificación. Se avisa de inmediato a {{home}} y {{away}}.',
+      body: 'No se jugará ni contará en la tabla. Se avisa de inmediato a {{home}} y {{away}}.',
       submit: 'Cancelar y avisar',
       done: 'Partido cancelado. Se avisó a los dos equipos.',
     },
@@ -105,7 +105,7 @@ export default {
   ratings: { 1: 'Muy mala', 2: 'Mala', 3: 'Regular', 4: 'Buena', 5: 'Excelente' },
   notRated: 'Sin valorar',
   preview: {
-    standings: 'Qué cambia en la clasificación',
+    standings: 'Qué cambia en la tabla',
     bracket: 'Qué cambia en el cuadro',
     awards: 'Qué cambia en los premios',
     unchanged: 'Nada',
@@ -118,6 +118,6 @@ export default {
     granted: 'Se otorga',
     revoked: 'Se retira',
     offline: 'La vista previa necesita conexión',
-    offlineBody: 'Puedes guardar igualmente. La clasificación, el cuadro y los premios se actualizan al enviarse.',
+    offlineBody: 'Puedes guardar igualmente. La tabla, el cuadro y los premios se actualizan al enviarse.',
   },
 };

@@ -37,7 +37,6 @@ export default {
   noGroups: 'No groups yet',
   noGroupsBody: 'Ask the recreation office to add your chapter, hall or organization.',
   manage: 'Manage groups',
-  browseLeagues: 'Browse leagues',
   pointsByLeague: 'Points by league',
   notCounted: 'Not counted',
   notCountedBody: 'Only a group’s best team in each league counts toward the cup.',

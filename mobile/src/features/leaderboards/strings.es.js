@@ -13,7 +13,7 @@ export default {
   winRate: '% de victorias',
   gameCount_one: '1 partido',
   gameCount_other: '{{count}} partidos',
-  average: '{{value}} de media',
+  average: '{{value}} por partido',
   myRank: 'Tu puesto',
   you: 'Tú',
   position: '{{rank}} de {{total}}',

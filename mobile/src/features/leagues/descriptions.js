@@ -1,4 +1,8 @@
 import { countTeams, isRegistrationOpen } from '@pinnie/rules/leagues';
+import sumBy from 'lodash/sumBy';
+import { formatWeekdays } from '../venues/venueText';
+
+export const countVacancies = league => sumBy(league.divisions, 'maxTeams') - countTeams(league);
 
 export const describeSize = (league, t) =>
   `${league.season} · ${t('leagues.teamCount', { count: countTeams(league) })}`;
@@ -25,7 +29,7 @@ function describeHours({ fromTime, toTime }, t, format) {
 }
 
 export const describeNights = (division, t, format) =>
-  [division.nights.map(format.weekday).join(', '), describeHours(division, t, format)].filter(Boolean).join(' · ');
+  [formatWeekdays(division.nights, format), describeHours(division, t, format)].filter(Boolean).join(' · ');
 
 export function describePlayoffs(league, t, format) {
   const { playoffTeams, playoffMinSportsmanship, playoffMaxForfeits } = league;

@@ -1,8 +1,8 @@
 export default {
   title: 'Leagues',
   league: 'League',
+  browse: 'Browse leagues',
   search: 'Search leagues',
-  haveCode: 'I have a code',
   currentLeagues: 'Current leagues',
   allPrograms: 'All programs',
   allSports: 'All sports',
@@ -82,18 +82,10 @@ export default {
     points: 'Pts',
   },
   tiebreaks: {
-    ahead: {
-      headToHead: 'Ahead on head-to-head',
-      differential: 'Ahead on differential',
-      scored: 'Ahead on points scored',
-      name: 'Level, listed by name',
-    },
-    behind: {
-      headToHead: 'Behind on head-to-head',
-      differential: 'Behind on differential',
-      scored: 'Behind on points scored',
-      name: 'Level, listed by name',
-    },
+    headToHead: 'Ahead on head-to-head',
+    differential: 'Ahead on differential',
+    scored: 'Ahead on points scored',
+    name: 'Level, listed by name',
   },
   pointsRule: 'A win is 3 points and a tie is 1.',
   playoffCut_one: 'The top team in each division reaches the playoffs.',

@@ -8,7 +8,6 @@ export default {
     preferences: 'Alert settings',
     empty: 'No alerts yet',
     emptyBody: 'Cancellations, new game times, results and news from your rec center arrive here.',
-    browseLeagues: 'Browse leagues',
   },
   unsubscribe: {
     title: 'Email alerts',

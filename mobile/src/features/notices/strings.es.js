@@ -8,7 +8,6 @@ export default {
     preferences: 'Ajustes de alertas',
     empty: 'Aún no hay alertas',
     emptyBody: 'Aquí llegan las cancelaciones, los nuevos horarios, los resultados y las novedades de tu centro.',
-    browseLeagues: 'Ver ligas',
   },
   unsubscribe: {
     title: 'Alertas por correo',

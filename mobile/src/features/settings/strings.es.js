@@ -22,7 +22,7 @@ export default {
   alertsNote:
     'Las cancelaciones, los cambios de horario, los lugares liberados y los avisos del personal siempre están activos. Lo que desactives llega a tu bandeja sin avisarte.',
   alerts: {
-    schedule: { label: 'Nuevos calendarios', hint: 'Se agregan partidos para tu equipo' },
+    schedule: { label: 'Nuevos calendarios', hint: 'Se añaden partidos para tu equipo' },
     reminder: { label: 'Recordatorios', hint: 'Uno antes de cada partido' },
     shortTeam: { label: 'Faltan jugadores', hint: 'Un equipo que capitaneas podría quedar incompleto' },
     concession: { label: 'Partidos cedidos', hint: 'Un equipo cede con antelación uno de tus partidos' },
@@ -30,7 +30,7 @@ export default {
     invite: { label: 'Invitaciones', hint: 'Invitaciones y solicitudes para unirse a un equipo' },
     team: { label: 'Noticias del equipo', hint: 'Cambios de plantilla y de capitán' },
     result: { label: 'Resultados', hint: 'Marcadores finales de los equipos que sigues' },
-    vote: { label: 'Jugador del partido', hint: 'Se abre la votación tras un partido que jugaste' },
+    vote: { label: 'Figura del partido', hint: 'Se abre la votación tras un partido que jugaste' },
     award: { label: 'Trofeos y logros', hint: 'Consigues algo nuevo' },
     club: { label: 'Clubes', hint: 'Solicitudes, respuestas y eventos nuevos' },
   },

@@ -1,55 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { BackButton, Button, Card, Glow, Pinnie, Row, Screen, Stack, Text } from '../../../components';
+import { BackButton, Button, Card, Row, Screen, Stack, Text } from '../../../components';
 import { languageChosen } from '../../../store/deviceSlice';
-import { colors, hairline, radius, space } from '../../../theme/theme';
+import { radius, sizes, space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import PendingInviteBanner from '../../teams/components/PendingInviteBanner';
+import Brand from './Brand';
 
 const OTHER_LANGUAGE = { en: { code: 'es', name: 'Español' }, es: { code: 'en', name: 'English' } };
-const TEAM_SHEET = [
-  ['purple', 4],
-  ['green', 11],
-  ['blue', 30],
-  ['pink', 8],
-  ['orange', 17],
-];
-
-const Brand = () => {
-  const { t } = useTranslation();
-  const { isWide } = useLayout();
-  return (
-    <Stack gap="xs" align="center" grow={isWide}>
-      <View style={styles.halo}>
-        <Glow />
-        <View style={styles.tile}>
-          <Pinnie name="P" color="yellow" size={56} />
-        </View>
-      </View>
-      <Text variant={isWide ? 'score' : 'display'}>
-        Pin
-        <Text variant={isWide ? 'score' : 'display'} tone="accent">
-          nie
-        </Text>
-      </Text>
-      <Text tone="muted" align="center">
-        {t('accounts.tagline')}
-      </Text>
-      {isWide && (
-        <Row gap="md" style={styles.teamSheet}>
-          {TEAM_SHEET.map(([color, number]) => (
-            <Pinnie key={color} color={color} number={number} size={44} />
-          ))}
-        </Row>
-      )}
-    </Stack>
-  );
-};
+const TOP_BAR_HEIGHT = sizes.touch + space.sm;
 
 /** The frame of the screens before sign-in: the mark, one card with the form, and anything `below` it. */
 const Entrance = ({ title, note, below, children }) => {
-  const { isWide } = useLayout();
+  const { isWide, height } = useLayout();
   const dispatch = useDispatch();
   const other = OTHER_LANGUAGE[useTranslation().i18n.language];
   const topBar = (
@@ -62,7 +26,7 @@ const Entrance = ({ title, note, below, children }) => {
 
   return (
     <Screen title={title} hero={topBar}>
-      <Stack gap="xl" style={[styles.page, isWide && styles.widePage]}>
+      <Stack gap="xl" style={[styles.page, isWide && [styles.widePage, { minHeight: height - 2 * TOP_BAR_HEIGHT }]]}>
         <Brand />
         <Stack grow={isWide}>
           <PendingInviteBanner />
@@ -85,16 +49,7 @@ const Entrance = ({ title, note, below, children }) => {
 const styles = StyleSheet.create({
   topBar: { padding: space.sm, paddingBottom: 0, zIndex: 1 },
   page: { width: '100%', maxWidth: 440, alignSelf: 'center' },
-  widePage: { maxWidth: 900, flexDirection: 'row', alignItems: 'center', minHeight: 680 },
-  halo: { width: 200, height: 200, marginTop: -60, marginBottom: -52, alignItems: 'center', justifyContent: 'center' },
-  tile: {
-    ...hairline,
-    padding: space.lg,
-    paddingHorizontal: space.xl - 2,
-    borderRadius: radius.hero,
-    backgroundColor: colors.card,
-  },
-  teamSheet: { marginTop: space.xxl },
+  widePage: { maxWidth: 960, flexDirection: 'row', alignItems: 'center', gap: 2 * space.page },
   card: { padding: space.xl, borderRadius: radius.hero },
 });
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Row } from '../../../components';
+import { Button, Row, Text } from '../../../components';
 import { useAttendanceActions } from '../attendanceApi';
 
 /** `answer` is true, false or null (unanswered). */
@@ -12,14 +12,21 @@ const AnswerButtons = ({ game, answer }) => {
     ...(answer === isAttending && { icon, accessibilityLabel: t('attendance.selected', { label }) }),
   });
   return (
-    <Row>
-      <Button
-        grow
-        kind={answer === false ? 'secondary' : 'primary'}
-        {...getProps(true, t('attendance.yes'), 'check')}
-      />
-      <Button grow kind={answer === false ? 'danger' : 'secondary'} {...getProps(false, t('attendance.no'), 'close')} />
-    </Row>
+    <>
+      {answer === null && (
+        <Text variant="strong" tone="accent">
+          {t('attendance.question')}
+        </Text>
+      )}
+      <Row>
+        <Button grow kind={answer ? 'primary' : 'secondary'} {...getProps(true, t('attendance.yes'), 'check')} />
+        <Button
+          grow
+          kind={answer === false ? 'danger' : 'secondary'}
+          {...getProps(false, t('attendance.no'), 'close')}
+        />
+      </Row>
+    </>
   );
 };
 

@@ -1,9 +1,12 @@
 import { CATEGORIES } from '@pinnie/rules/awards';
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Pills, Row, Section, Skeleton, Text } from '../../../components';
+import { EmptyState, Loaded, Pills, Section, Skeleton, Text } from '../../../components';
+import { useParam } from '../../../navigation';
 import { usePlayerAwards } from '../awardsApi';
 import AchievementSheet from './AchievementSheet';
+import AchievementSummary from './AchievementSummary';
 import AchievementTile from './AchievementTile';
 import AwardGrid from './AwardGrid';
 
@@ -13,21 +16,18 @@ const FILTERS = {
   locked: achievement => !achievement.earnedAt,
 };
 
-const EarnedCount = ({ achievements, ...props }) => {
-  const { t } = useTranslation();
-  const counts = { current: achievements.filter(FILTERS.earned).length, total: achievements.length };
-  return <Text {...props}>{t('awards.countOfTotal', counts)}</Text>;
-};
+const getCompletion = ({ earnedAt, progress, threshold }) => (earnedAt ? 1 : progress / threshold || 0);
 
 const CategorySection = ({ category, achievements, filter, onSelect }) => {
   const { t } = useTranslation();
   const categoryAchievements = achievements.filter(achievement => achievement.category === category);
-  const matches = categoryAchievements.filter(FILTERS[filter]);
+  const matches = sortBy(categoryAchievements.filter(FILTERS[filter]), achievement => -getCompletion(achievement));
   if (!matches.length) return null;
+  const counts = { current: categoryAchievements.filter(FILTERS.earned).length, total: categoryAchievements.length };
   return (
     <Section
       title={t(`awards.categories.${category}`)}
-      aside={<EarnedCount achievements={categoryAchievements} tone="muted" />}
+      aside={<Text tone="muted">{t('awards.countOfTotal', counts)}</Text>}
     >
       <AwardGrid>
         {matches.map(achievement => (
@@ -42,7 +42,7 @@ const AchievementGrid = ({ card, isOwn }) => {
   const { t } = useTranslation();
   const read = usePlayerAwards(card.userId);
   const [filter, setFilter] = useState(isOwn ? 'all' : 'earned');
-  const [selectedCode, setSelectedCode] = useState(null);
+  const [selectedCode, setSelectedCode] = useParam('achievement');
   const selected = read.data?.achievements.find(({ code }) => code === selectedCode);
   const options = Object.keys(FILTERS).map(value => ({ value, label: t(`awards.filters.${value}`) }));
 
@@ -50,10 +50,8 @@ const AchievementGrid = ({ card, isOwn }) => {
     <Loaded read={read} skeleton={<Skeleton height={120} />}>
       {({ achievements }) => (
         <>
-          <Row spread>
-            <Pills wrap label={t('awards.show')} options={options} value={filter} onChange={setFilter} />
-            <EarnedCount achievements={achievements} variant="strong" tone="accent" />
-          </Row>
+          <AchievementSummary achievements={achievements} onSelect={setSelectedCode} />
+          <Pills label={t('awards.show')} options={options} value={filter} onChange={setFilter} />
           {CATEGORIES.map(category => (
             <CategorySection
               key={category}

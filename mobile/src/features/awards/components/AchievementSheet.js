@@ -4,6 +4,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import AwardPoster from '../../sharing/components/AwardPoster';
 import ShareSheet from '../../sharing/components/ShareSheet';
 import { formatRarity } from '../awardText';
+import { MEASURE_LINKS } from '../measureLinks';
 import AchievementBadge from './AchievementBadge';
 import AchievementProgress from './AchievementProgress';
 
@@ -29,8 +30,10 @@ const AchievementSheet = ({ achievement, card, isOwn, onClose }) => {
     );
   }
 
+  const link = isOwn && MEASURE_LINKS[achievement.measure];
+  const footer = link ? <Button label={t(link.labelKey)} to={link.path} onPress={onClose} /> : gameButton;
   return (
-    <Sheet title={title} width={400} footer={gameButton} onClose={onClose}>
+    <Sheet title={title} width={400} footer={footer} onClose={onClose}>
       <Stack align="center">
         <AchievementBadge icon={icon} tier={tier} size={104} isLocked={!earnedAt} />
         <Badge tone={tier} label={t(`awards.tiers.${tier}`)} />

@@ -9,7 +9,7 @@ import AchievementProgress from './AchievementProgress';
 
 const AchievementTile = ({ achievement, onSelect }) => {
   const { t } = useTranslation();
-  const { code, title, icon, tier, earnedAt, progress } = achievement;
+  const { code, title, requirement, icon, tier, earnedAt, progress } = achievement;
   const caption = progress > 0 ? formatProgress(achievement) : formatRarity(achievement);
   const label = `${title}, ${t(earnedAt ? 'awards.filters.earned' : 'awards.filters.locked')}, ${caption}`;
   return (
@@ -18,6 +18,11 @@ const AchievementTile = ({ achievement, onSelect }) => {
       <Text variant="strong" tone={earnedAt ? 'text' : 'muted'} align="center">
         {title}
       </Text>
+      {!earnedAt && (
+        <Text variant="caption" tone="muted" align="center" style={styles.requirement}>
+          {requirement}
+        </Text>
+      )}
       {progress > 0 ? (
         <AchievementProgress achievement={achievement} />
       ) : (
@@ -29,6 +34,10 @@ const AchievementTile = ({ achievement, onSelect }) => {
   );
 };
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', padding: space.md } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', padding: space.md },
+  // Aligns the progress bars of one grid row.
+  requirement: { flexGrow: 1, marginBottom: space.xs },
+});
 
 export default memo(AchievementTile);

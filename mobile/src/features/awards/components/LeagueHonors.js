@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
-import { List, ListRow, Section, Text } from '../../../components';
+import { List, ListRow, Section } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { formatHonorValue } from '../awardText';
 import HonorMedal from './HonorMedal';
@@ -24,8 +24,7 @@ const LeagueHonors = ({ honors }) => {
             key={honor.id}
             {...describeHolder(honor, t)}
             start={<HonorMedal icon={honor.icon} tier={honor.tier} size={40} />}
-            subtitle={honor.title}
-            end={<Text variant="label">{formatHonorValue(honor, format)}</Text>}
+            subtitle={[honor.title, formatHonorValue(honor, format)].filter(Boolean).join(' · ')}
           />
         ))}
       </List>

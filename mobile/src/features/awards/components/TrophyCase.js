@@ -18,8 +18,7 @@ const HonorList = ({ honors }) => {
           to={`/trophies/${honor.leagueId}`}
           start={<HonorMedal icon={honor.icon} tier={honor.tier} />}
           title={honor.title}
-          subtitle={`${honor.leagueName} · ${honor.season}`}
-          end={<Text variant="label">{formatHonorValue(honor, format)}</Text>}
+          subtitle={[honor.leagueName, honor.season, formatHonorValue(honor, format)].filter(Boolean).join(' · ')}
         />
       ))}
     </List>
@@ -45,7 +44,7 @@ const TrophyCase = ({ card, isOwn }) => {
                 icon="trophy-outline"
                 title={t('awards.noTrophies')}
                 body={t('awards.noTrophiesBody')}
-                action={isOwn && { label: t('cards.browseLeagues'), to: '/leagues' }}
+                action={isOwn && { label: t('leagues.browse'), to: '/leagues' }}
               />
             )}
           </Section>

@@ -2,10 +2,23 @@ import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Pills, Screen, Section, Skeleton, Stack } from '../../../components';
 import { useParam } from '../../../navigation';
+import ChampionCard from '../../playoffs/components/ChampionCard';
 import { useSports } from '../../sports/sportsApi';
 import { useTrophies, useTrophyFilters } from '../awardsApi';
 import AwardGrid from '../components/AwardGrid';
 import TrophyTile from '../components/TrophyTile';
+
+const LatestChampion = ({ trophy }) => {
+  const { t } = useTranslation();
+  return (
+    <ChampionCard
+      league={{ id: trophy.leagueId, sport: trophy.sport }}
+      team={{ id: trophy.teamId, name: trophy.teamName, color: trophy.teamColor }}
+      label={t('awards.latestChampions')}
+      caption={`${trophy.leagueName} · ${trophy.season}`}
+    />
+  );
+};
 
 const TrophiesByYear = ({ trophies }) =>
   uniq(trophies.map(trophy => trophy.year)).map(year => (
@@ -41,7 +54,7 @@ const ChampionsScreen = () => {
       icon="crown-outline"
       title={t('awards.noChampions')}
       body={t('awards.noChampionsBody')}
-      action={{ label: t('cards.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
 
@@ -54,7 +67,12 @@ const ChampionsScreen = () => {
         </Stack>
       )}
       <PagedList list={list} empty={emptyState} skeleton={<Skeleton height={170} />}>
-        {trophies => <TrophiesByYear trophies={trophies} />}
+        {trophies => (
+          <>
+            {trophies.length > 1 && <LatestChampion trophy={trophies[0]} />}
+            <TrophiesByYear trophies={trophies} />
+          </>
+        )}
       </PagedList>
     </Screen>
   );

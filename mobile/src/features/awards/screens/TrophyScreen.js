@@ -28,7 +28,7 @@ const ChampionColumn = ({ champion }) => {
             <PlayerRow
               key={player.id}
               player={player}
-              badge={player.wasCaptain && <Badge label={t('cards.tags.captain.title')} />}
+              badge={player.wasCaptain && <Badge icon="crown" label={t('teams.captain')} />}
             />
           ))}
         </List>

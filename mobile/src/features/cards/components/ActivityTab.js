@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, IconDisc, List, ListRow, PagedList, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { pinnieColors } from '../../../theme/theme';
+import { getAchievementPath } from '../../awards/awardsApi';
 import AwardEmblem from '../../awards/components/AwardEmblem';
 import { formatStatLine } from '../../games/gameText';
 import { useSports } from '../../sports/sportsApi';
@@ -24,7 +25,7 @@ const ROW_BUILDERS = {
     start: <AwardEmblem award={details} size={36} />,
     title: details.leagueId ? details.title : t('cards.activity.unlocked', { title: details.title }),
     note: details.leagueName,
-    to: details.leagueId ? `/trophies/${details.leagueId}` : '/me?tab=achievements',
+    to: details.leagueId ? `/trophies/${details.leagueId}` : getAchievementPath(details.code),
   }),
   playerOfGame: ({ details }, { t }) => ({
     start: <IconDisc icon="star" />,
@@ -65,7 +66,7 @@ const ActivityTab = () => {
       icon="history"
       title={t('cards.activity.empty')}
       body={t('cards.activity.emptyBody')}
-      action={{ label: t('cards.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
   return (

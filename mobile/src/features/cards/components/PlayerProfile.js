@@ -40,6 +40,7 @@ const LoadedProfile = ({ card }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const isOwn = card.userId === useMe().id;
+  const showsOwnerLinks = isOwn && card.sports.length > 0;
   const tabComponents = isOwn ? OWN_TABS : PUBLIC_TABS;
   const tabKeys = Object.keys(tabComponents);
   const [tabParam, setTab] = useParam('tab');
@@ -52,7 +53,7 @@ const LoadedProfile = ({ card }) => {
       {card.cardPrivate && (
         <Banner tone="info" icon="lock-outline" title={t('cards.private')} body={t('cards.privateNote')} />
       )}
-      {isOwn && isWide && <OwnerLinks />}
+      {showsOwnerLinks && isWide && <OwnerLinks />}
       {!isOwn && (
         <Button
           kind="secondary"
@@ -71,7 +72,7 @@ const LoadedProfile = ({ card }) => {
         onChange={setTab}
       />
       <TabContent card={card} isOwn={isOwn} />
-      {isOwn && !isWide && tab === 'stats' && <OwnerLinks />}
+      {showsOwnerLinks && !isWide && tab === 'stats' && <OwnerLinks />}
     </Columns>
   );
 };

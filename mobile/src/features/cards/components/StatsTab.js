@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Loaded, Pills, Skeleton } from '../../../components';
 import { useParam } from '../../../navigation';
 import { useLayout } from '../../../theme/useLayout';
+import StarterAchievements from '../../awards/components/StarterAchievements';
 import { useSports } from '../../sports/sportsApi';
 import { useSportStats } from '../cardsApi';
 import MetricTable from './MetricTable';
@@ -40,12 +41,15 @@ const StatsTab = ({ card, isOwn }) => {
 
   if (!sport) {
     return (
-      <EmptyState
-        icon="flag-checkered"
-        title={t(isOwn ? 'cards.ownEmpty' : 'cards.noGames')}
-        body={t(isOwn ? 'cards.ownEmptyBody' : 'cards.noGamesBody')}
-        action={isOwn && { label: t('cards.browseLeagues'), to: '/leagues' }}
-      />
+      <>
+        <EmptyState
+          icon="flag-checkered"
+          title={t(isOwn ? 'cards.ownEmpty' : 'cards.noGames')}
+          body={t(isOwn ? 'cards.ownEmptyBody' : 'cards.noGamesBody')}
+          action={isOwn && { label: t('leagues.browse'), to: '/leagues' }}
+        />
+        {isOwn && <StarterAchievements userId={card.userId} />}
+      </>
     );
   }
   const options = playedSports.map(({ key, name, icon }) => ({ value: key, label: name, icon }));

@@ -27,7 +27,7 @@ const Recap = ({ recap, onChangeSeason }) => {
         icon="movie-open-star"
         title={t('cards.noGames')}
         body={t('cards.recap.emptyBody')}
-        action={{ label: t('cards.browseLeagues'), to: '/leagues' }}
+        action={{ label: t('leagues.browse'), to: '/leagues' }}
       />
     );
   }

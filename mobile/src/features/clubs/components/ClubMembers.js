@@ -35,7 +35,7 @@ const ClubMembers = ({ club }) => {
         badge={<WaitingBadge record={getMemberRecord(club.id, member.userId)} />}
         action={
           isEditable && (
-            <IconButton icon="dots-horizontal" tone="muted" label={label} onPress={() => setSelectedMember(member)} />
+            <IconButton icon="dots-vertical" tone="muted" label={label} onPress={() => setSelectedMember(member)} />
           )
         }
       />

@@ -9,7 +9,9 @@ const COLLAPSED_COUNT = 2;
 const EventGroup = ({ events }) => {
   const { t } = useTranslation();
   const [isExpanded, setExpanded] = useState(false);
-  const visibleEvents = isExpanded ? events : events.slice(0, COLLAPSED_COUNT);
+  // The button takes as much room as a single hidden event would.
+  const isCollapsible = events.length > COLLAPSED_COUNT + 1;
+  const visibleEvents = isExpanded || !isCollapsible ? events : events.slice(0, COLLAPSED_COUNT);
   const hiddenCount = events.length - visibleEvents.length;
   return (
     <>

@@ -4,17 +4,17 @@ import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api';
-import { Card, Pinnie, Section, Stack, Table, Text, cardPath } from '../../../components';
-import { useLayout } from '../../../theme/useLayout';
+import { Card, Grid, Pinnie, Section, Stack, Table, Text, cardPath } from '../../../components';
 import { useSports } from '../../sports/sportsApi';
 import { formatStatLine } from '../gameText';
 
 const MAX_STAT_COLUMNS = 5;
+const STAT_COLUMN_WIDTH = 28;
+const MIN_TABLE_WIDTH = 350;
 
 const TeamBoxScore = ({ team, sport, lines }) => {
   const { t } = useTranslation();
   const me = useMe();
-  const { isWide } = useLayout();
   const recordedStats = sport.stats.filter(stat => lines.some(line => line.values?.[stat.key] != null));
   const columnStats = recordedStats.slice(0, MAX_STAT_COLUMNS);
   const overflowStats = recordedStats.slice(MAX_STAT_COLUMNS);
@@ -43,7 +43,7 @@ const TeamBoxScore = ({ team, sport, lines }) => {
   const statColumns = columnStats.map((stat, index) => ({
     key: stat.key,
     title: stat.short,
-    width: isWide ? 44 : 28,
+    width: STAT_COLUMN_WIDTH,
     align: 'center',
     render: row => (
       <Text variant={index === 0 || row === totalRow ? 'strong' : 'body'} tone={index === 0 ? 'accent' : 'text'}>
@@ -70,16 +70,22 @@ const BoxScore = ({ game }) => {
     team: game[side],
     lines: game.boxScore.filter(line => line.teamId === game[side]?.id),
   })).filter(({ lines }) => lines.length > 0);
-  const expectsStats = game.status === 'in_progress' || game.status === 'postponed';
+  const isLive = game.status === 'in_progress';
+  if (!teams.length && !isLive && game.status !== 'final') return null;
 
   return (
     <Section title={t('games.boxScore')}>
-      {teams.map(({ team, lines }) => (
-        <TeamBoxScore key={team.id} team={team} sport={sport} lines={lines} />
-      ))}
-      {teams.length === 0 && (
+      {teams.length ? (
+        <Grid min={MIN_TABLE_WIDTH}>
+          {teams.map(({ team, lines }) => (
+            <Stack key={team.id}>
+              <TeamBoxScore team={team} sport={sport} lines={lines} />
+            </Stack>
+          ))}
+        </Grid>
+      ) : (
         <Card>
-          <Text tone="muted">{t(expectsStats ? 'games.boxScorePending' : 'games.noBoxScore')}</Text>
+          <Text tone="muted">{t(isLive ? 'games.boxScorePending' : 'games.noBoxScore')}</Text>
         </Card>
       )}
     </Section>

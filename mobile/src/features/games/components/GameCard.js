@@ -12,7 +12,7 @@ const TeamLine = ({ game, side }) => {
   return (
     <Row gap="md">
       <Pinnie name={game[side]?.name} color={game[side]?.color} size={26} />
-      <Text variant="lead" tone={game[side] ? tone : 'muted'} lines={1} grow>
+      <Text variant="lead" tone={game[side] ? tone : 'muted'} lines={2} grow>
         {game[side]?.name ?? t('rules.games.undecided')}
       </Text>
       <Text variant="heading" tone={tone}>
@@ -23,7 +23,7 @@ const TeamLine = ({ game, side }) => {
 };
 
 /** A fixture with its status stripe. `showLeague` names its league, and `hideDay` leaves the day to a heading above it. */
-const GameCard = ({ game, showLeague, hideDay, to = `/games/${game.id}` }) => {
+const GameCard = ({ game, showLeague, hideDay, highlight, to = `/games/${game.id}` }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const when = hideDay ? format.time(game.startsAt) : format.when(game.startsAt);
@@ -33,7 +33,7 @@ const GameCard = ({ game, showLeague, hideDay, to = `/games/${game.id}` }) => {
     game.venue || t('rules.games.unannounced'),
   ];
   return (
-    <Card to={to} stripe={STATUS_TONES[game.status]} gap="sm">
+    <Card to={to} highlight={highlight} stripe={STATUS_TONES[game.status]} gap="sm">
       <Row>
         <Text variant="caption" tone="muted" lines={2} grow>
           {details.filter(Boolean).join(' · ')}

@@ -1,37 +1,29 @@
 import { resultFor } from '@pinnie/rules/games';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BackButton, Badge, Glow, Pinnie, Row, Stack, Tap, Text, WaitingBadge } from '../../../components';
+import { BackButton, Badge, Glow, Row, Stack, Tap, Text, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, pinnieColors, sizes, space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
-import { formatMatchup, formatResult, getTeamName, getVenueName } from '../gameText';
+import ShareScoreButton from '../../sharing/components/ShareScoreButton';
+import { formatMatchup, formatResult, getVenueName } from '../gameText';
 import { getGameRecord } from '../gameWrites';
 import GameStatusBadge from './GameStatusBadge';
+import TeamCrest from './TeamCrest';
 
 const TeamColumn = ({ game, side }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const { isWide } = useLayout();
   const team = game[side];
   const result = resultFor(game, side);
   const tone = result === 'win' ? 'accent' : 'text';
   const score = game.status === 'forfeit' ? t(`common.resultLetters.${result}`) : game[`${side}Score`];
-  const hasRank = Boolean(team?.rank) && team.wins + team.losses + team.ties > 0;
   const Container = team ? Tap : View;
   return (
     <View style={styles.team}>
       <Glow color={pinnieColors[team?.color] ?? colors.track} />
       <Container {...(team && { to: `/teams/${team.id}` })} style={styles.crest}>
-        <Pinnie name={team?.name} color={team?.color} size={isWide ? 84 : 64} />
-        <Text variant="heading" tone={tone} align="center" lines={3}>
-          {getTeamName(game, side)}
-        </Text>
-        {team && (
-          <Text variant="caption" tone="muted">
-            {hasRank ? `${format.record(team)} · ${format.ordinal(team.rank)}` : format.record(team)}
-          </Text>
-        )}
+        <TeamCrest game={game} side={side} size={isWide ? 84 : 64} tone={tone} />
       </Container>
       {score != null && (
         <Text variant="score" tone={tone} align="center">
@@ -52,7 +44,7 @@ const GameHero = ({ game }) => {
       <Row gap="xs" style={styles.bar}>
         <BackButton style={styles.back} />
         <Stack gap="none" grow>
-          <Text variant={isWide ? 'title' : 'lead'} level={1} lines={1}>
+          <Text variant={isWide ? 'title' : 'lead'} level={1} lines={2}>
             {formatMatchup(game)}
           </Text>
           <Text variant={isWide ? 'body' : 'caption'} tone="muted">
@@ -63,6 +55,7 @@ const GameHero = ({ game }) => {
           <GameStatusBadge status={game.status} />
           <WaitingBadge record={getGameRecord(game.id)} />
         </Stack>
+        <ShareScoreButton game={game} />
       </Row>
       <Row gap="none" align="stretch" style={styles.matchup}>
         <TeamColumn game={game} side="home" />
@@ -92,7 +85,7 @@ const styles = StyleSheet.create({
   back: { marginLeft: -space.md },
   matchup: { width: '100%', maxWidth: sizes.narrow, alignSelf: 'center' },
   team: { flex: 1, justifyContent: 'space-between' },
-  crest: { alignItems: 'center', gap: space.xs, paddingTop: space.xxl, paddingBottom: space.xs },
+  crest: { paddingTop: space.xxl, paddingBottom: space.xs },
   versus: { alignSelf: 'center', paddingHorizontal: space.xs },
 });
 

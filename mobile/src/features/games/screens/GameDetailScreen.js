@@ -4,7 +4,6 @@ import { Banner, Button, Columns, Loaded, Screen, Skeleton } from '../../../comp
 import { useLayout } from '../../../theme/useLayout';
 import WhoIsComing from '../../attendance/components/WhoIsComing';
 import PickCard from '../../picks/components/PickCard';
-import ShareScoreButton from '../../sharing/components/ShareScoreButton';
 import GameStory from '../../stories/components/GameStory';
 import BoxScore from '../components/BoxScore';
 import GameFacts from '../components/GameFacts';
@@ -23,11 +22,12 @@ const GameDetail = ({ storedGame }) => {
   const game = useOptimisticGame(storedGame);
   const isScheduled = game.status === 'scheduled';
   const staffActions = game.canScore && <StaffActions game={game} />;
+  const pickCard = <PickCard game={game} />;
   const side = (
     <>
       {isWide && staffActions}
       <GameFacts game={game} />
-      <ShareScoreButton game={game} />
+      {isWide && pickCard}
     </>
   );
 
@@ -44,10 +44,10 @@ const GameDetail = ({ storedGame }) => {
       <Columns side={side}>
         {!isWide && staffActions}
         <WhoIsComing game={game} />
-        {isScheduled && <PickCard game={game} />}
+        {!isWide && isScheduled && pickCard}
         <GameStory game={game} />
         {!isScheduled && <BoxScore game={game} />}
-        {!isScheduled && <PickCard game={game} />}
+        {!isWide && !isScheduled && pickCard}
       </Columns>
     </Screen>
   );

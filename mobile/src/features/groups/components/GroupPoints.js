@@ -45,7 +45,7 @@ const GroupPoints = ({ group }) => {
   const [selectedTeamId, setSelectedTeamId] = useState(null);
   const selectedEntry = group.entries.find(({ id }) => id === selectedTeamId);
   const total = group.history.find(({ year }) => year === group.year);
-  const browseAction = { label: t('groups.browseLeagues'), to: '/leagues' };
+  const browseAction = { label: t('leagues.browse'), to: '/leagues' };
 
   return (
     <>

@@ -9,7 +9,7 @@ const GroupTeams = ({ groupId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const teams = useGroupTeams(groupId);
-  const browseAction = { label: t('groups.browseLeagues'), to: '/leagues' };
+  const browseAction = { label: t('leagues.browse'), to: '/leagues' };
   const empty = (
     <EmptyState icon="account-group" title={t('groups.noTeams')} body={t('groups.noTeamsBody')} action={browseAction} />
   );

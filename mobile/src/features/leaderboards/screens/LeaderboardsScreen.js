@@ -23,7 +23,7 @@ const LeaderboardsScreen = () => {
       icon="podium"
       title={t('leaderboards.empty')}
       body={t('leaderboards.emptyBody')}
-      action={{ label: t('play.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
 

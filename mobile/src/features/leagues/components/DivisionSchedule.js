@@ -16,7 +16,7 @@ import ScheduleWeek from './ScheduleWeek';
 const PAGE_SIZE = 30;
 
 /** Lists the games and byes of `weeks`, a page of games at a time. With `teamId`, only those of that team. */
-const WeekList = ({ divisionId, teamId, weeks }) => {
+const WeekList = ({ divisionId, teamId, myTeamId, weeks }) => {
   const { t } = useTranslation();
   const { zone } = useFormat();
   const from = dayBounds(weeks[0].startDate, zone).from.toISOString();
@@ -31,7 +31,7 @@ const WeekList = ({ divisionId, teamId, weeks }) => {
       byes: week.byes.filter(bye => !teamId || bye.id === teamId),
     }))
     .filter(week => week.games.length > 0 || week.byes.length > 0)
-    .map(week => <ScheduleWeek key={week.startDate} week={week} />);
+    .map(week => <ScheduleWeek key={week.startDate} week={week} myTeamId={myTeamId} />);
   const emptyState = <EmptyState icon="calendar-blank" title={t('leagues.noGames')} body={t('leagues.noGamesBody')} />;
 
   return (
@@ -82,7 +82,12 @@ const FilteredSchedule = ({ league, division, weeks }) => {
         </Stack>
       </Row>
       {isWide && exportButtons}
-      <WeekList divisionId={division.id} teamId={teamId} weeks={weeks.slice(weeks.indexOf(firstWeek))} />
+      <WeekList
+        divisionId={division.id}
+        teamId={teamId}
+        myTeamId={league.myTeamId}
+        weeks={weeks.slice(weeks.indexOf(firstWeek))}
+      />
       {!isWide && exportButtons}
     </>
   );

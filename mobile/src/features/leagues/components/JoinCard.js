@@ -11,6 +11,7 @@ const JoinCard = ({ league, divisionId }) => {
   const format = useFormat();
   const now = useNow();
   const isPreseason = ['draft', 'open'].includes(league.status);
+  const joinPath = `/join?leagueId=${league.id}`;
 
   if (league.myTeamId) {
     return (
@@ -36,7 +37,7 @@ const JoinCard = ({ league, divisionId }) => {
         icon="account-plus"
         title={t('leagues.rostersOpenUntil', { date: format.shortDate(league.rosterDeadline) })}
       >
-        <Button kind="secondary" label={t('leagues.joinTeam')} to="/join" />
+        <Button kind="secondary" label={t('leagues.joinTeam')} to={joinPath} />
       </Banner>
     );
   }
@@ -50,7 +51,7 @@ const JoinCard = ({ league, divisionId }) => {
       </Stack>
       <Row>
         <Button grow label={t('leagues.createTeam')} to={`/leagues/${league.id}/new-team?divisionId=${divisionId}`} />
-        <Button grow kind="secondary" label={t('leagues.joinTeam')} to="/join" />
+        <Button grow kind="secondary" label={t('leagues.joinTeam')} to={joinPath} />
       </Row>
     </Card>
   );

@@ -1,11 +1,11 @@
-import { countTeams, isRegistrationOpen } from '@pinnie/rules/leagues';
+import { isRegistrationOpen } from '@pinnie/rules/leagues';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, ProgressBar, Row, Stack, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { space } from '../../../theme/theme';
-import { describePlayingDates, describeRegistration, describeSize } from '../descriptions';
+import { countVacancies, describePlayingDates, describeRegistration, describeSize } from '../descriptions';
 import LeagueStatusBadge from './LeagueStatusBadge';
 import SportBackdrop from './SportBackdrop';
 
@@ -13,7 +13,7 @@ const LeagueCard = ({ league, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const capacity = sumBy(league.divisions, 'maxTeams');
-  const vacancyCount = capacity - countTeams(league);
+  const vacancyCount = countVacancies(league);
   const vacancyText = vacancyCount > 0 ? t('leagues.spotsLeft', { count: vacancyCount }) : t('leagues.waitlistOnly');
   const canRegister = isRegistrationOpen(league, now) && !league.myTeamId;
   const playingDates = league.status !== 'open' && describePlayingDates(league, t, format);

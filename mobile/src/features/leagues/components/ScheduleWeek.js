@@ -1,10 +1,11 @@
+import { sideOf } from '@pinnie/rules/games';
 import { addDays } from '@pinnie/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Badge, Grid, Row, Section, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import GameCard from '../../games/components/GameCard';
 
-const ScheduleWeek = ({ week }) => {
+const ScheduleWeek = ({ week, myTeamId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const describeBye = bye => (bye.date ? `${bye.name} (${format.date(bye.date)})` : bye.name);
@@ -18,7 +19,7 @@ const ScheduleWeek = ({ week }) => {
     <Section title={t('leagues.week', { number: week.number })} aside={dates}>
       <Grid min={280}>
         {week.games.map(game => (
-          <GameCard key={game.id} game={game} />
+          <GameCard key={game.id} game={game} highlight={Boolean(myTeamId && sideOf(game, myTeamId))} />
         ))}
       </Grid>
       {week.byes.length > 0 && (

@@ -46,7 +46,7 @@ const LeagueBrowserScreen = () => {
   );
 
   return (
-    <Screen title={t('leagues.title')} icons={<Button kind="quiet" label={t('leagues.haveCode')} to="/join" />}>
+    <Screen title={t('leagues.title')} icons={<Button kind="quiet" label={t('teams.join.enterCode')} to="/join" />}>
       <LeagueFilters filters={filters} />
       <PagedList list={leagues} empty={emptyState} skeleton={<Skeleton height={136} />}>
         {items => <LeagueSections leagues={items} />}

@@ -27,14 +27,15 @@ const TAB_PANELS = {
   info: LeagueInfo,
 };
 const PRESEASON_TABS = ['teams', 'standings', 'schedule', 'info'];
-const SEASON_TABS = ['standings', 'schedule', 'playoffs', 'leaders', 'info', 'teams'];
+const SEASON_TABS = ['standings', 'schedule', 'playoffs', 'leaders', 'info'];
 const LEAGUE_WIDE_TABS = ['leaders', 'info'];
 
 const LeagueTabs = ({ league }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const now = useNow();
-  const [tabParam, setTabParam] = useParam('tab', league.status === 'playoffs' ? 'playoffs' : undefined);
+  const hasBracket = league.divisions.some(({ bracketId }) => bracketId);
+  const [tabParam, setTabParam] = useParam('tab', hasBracket ? 'playoffs' : undefined);
   const [divisionId, setDivisionId] = useParam('divisionId', league.myDivisionId);
 
   const isPreseason = ['draft', 'open'].includes(league.status);
@@ -67,20 +68,16 @@ const LeagueTabs = ({ league }) => {
     <>
       {!league.myTeamId && <WaitlistBanner league={league} />}
       <JoinCard league={league} divisionId={division.id} />
-    </>
-  );
-  const extras = (
-    <>
-      <LeaguePick league={league} divisionId={division.id} />
       <FreeAgentsCard league={league} />
     </>
   );
+  const pick = <LeaguePick league={league} divisionId={division.id} />;
 
   if (isWide) {
     const side = (
       <>
         {signUp}
-        {extras}
+        {pick}
         <LeagueFacts league={league} />
       </>
     );
@@ -97,7 +94,7 @@ const LeagueTabs = ({ league }) => {
       {isSignUpFirst && signUp}
       {tabBar}
       {panel}
-      {tab === tabs[0] && extras}
+      {tab === tabs[0] && pick}
       {tab === tabs[0] && !isSignUpFirst && signUp}
     </>
   );

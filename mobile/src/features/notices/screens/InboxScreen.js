@@ -22,7 +22,7 @@ const InboxScreen = () => {
       icon="bell-outline"
       title={t('notices.inbox.empty')}
       body={t('notices.inbox.emptyBody')}
-      action={{ label: t('notices.inbox.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
 

@@ -23,9 +23,9 @@ const NextGame = ({ play }) => {
       icon="whistle"
       title={t('play.noTeams')}
       body={t('play.noTeamsBody')}
-      action={{ label: t('play.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     >
-      <Button kind="quiet" label={t('play.haveCode')} to="/join" />
+      <Button kind="quiet" label={t('teams.join.enterCode')} to="/join" />
     </EmptyState>
   );
 };

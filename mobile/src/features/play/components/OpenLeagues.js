@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Grid, Section } from '../../../components';
 import { useNow } from '../../../utils/useNow';
 import LeagueCard from '../../leagues/components/LeagueCard';
+import { countVacancies } from '../../leagues/descriptions';
 import { useLeagues } from '../../leagues/leaguesApi';
 
 const LEAGUE_COUNT = 2;
 
-/** The leagues whose registration closes soonest. */
+/** The leagues whose registration closes soonest, with full leagues last. */
 const OpenLeagues = () => {
   const { t } = useTranslation();
   const now = useNow();
   const openLeagues = useLeagues({ status: 'open' }).items.filter(league => isRegistrationOpen(league, now));
-  const leagues = sortBy(openLeagues, 'regCloses').slice(0, LEAGUE_COUNT);
+  const leagues = sortBy(openLeagues, [league => countVacancies(league) <= 0, 'regCloses']).slice(0, LEAGUE_COUNT);
   if (!leagues.length) return null;
 
   return (

@@ -39,7 +39,7 @@ const PlayScreen = () => {
 
   const sideColumn = (
     <>
-      <MyTeams />
+      {isWide && <MyTeams />}
       <NearestAchievement />
       <WeeklyStreak />
       {isWide && <LatestEvents title={t('feed.latest')} kind="result" />}
@@ -61,14 +61,15 @@ const PlayScreen = () => {
         <Loaded read={read} skeleton={<Skeleton count={1} height={232} />}>
           {() => <NextGame play={play} />}
         </Loaded>
+        {hasNoTeams && <OpenLeagues />}
         <WaiverBanner />
         {offersPush && <PushPrompt hidesWhenDenied />}
         {!hasNoTeams && <MyInvitations />}
         {play && <VoteBanners games={play.unvotedGames} />}
         <LiveNow excludedGameId={play?.upcomingGames[0]?.id} />
+        {!isWide && <MyTeams />}
         {!isWide && <CampusLinks />}
         {play && <UpcomingGames play={play} />}
-        {hasNoTeams && <OpenLeagues />}
       </Columns>
     </Screen>
   );

@@ -43,9 +43,9 @@ const RoundColumn = ({ name, matches, columnIndex, myTeamId }) => {
 
 /**
  * Draws `bracket` (`{ seeds, games }`) with one column for each round. A bracket with more rounds than fit starts at
- * the round being played, and has pills to start at another.
+ * the round being played, and has pills to start at another. An unpublished bracket has no `league`.
  */
-const Bracket = ({ bracket, myTeamId }) => {
+const Bracket = ({ bracket, league }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const [selectedRound, setSelectedRound] = useState(null);
@@ -62,7 +62,9 @@ const Bracket = ({ bracket, myTeamId }) => {
 
   return (
     <>
-      {final.winner.team && <ChampionCard team={final.winner.team} />}
+      {league && final.winner.team && (
+        <ChampionCard league={league} team={final.winner.team} label={t('playoffs.champions')} />
+      )}
       {(overflowCount > 0 || firstRound > 1) && (
         <Pills label={t('playoffs.round')} options={rounds} value={firstRound} onChange={setSelectedRound} />
       )}
@@ -73,7 +75,7 @@ const Bracket = ({ bracket, myTeamId }) => {
             name={label}
             matches={matches.filter(match => match.round === round)}
             columnIndex={columnIndex}
-            myTeamId={myTeamId}
+            myTeamId={league?.myTeamId}
           />
         ))}
       </Strip>

@@ -1,20 +1,23 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Pinnie, Stack, Text } from '../../../components';
+import { Card, Pinnie, Stack, Text } from '../../../components';
 import { colors, tint } from '../../../theme/theme';
+import { useLayout } from '../../../theme/useLayout';
+import Trophy from '../../awards/components/Trophy';
 
-const ChampionCard = ({ team }) => {
-  const { t } = useTranslation();
+/** The champion `team` of `league` (`{ id, sport }`) under `label`, as a link to its trophy page. */
+const ChampionCard = ({ league, team, label, caption }) => {
+  const { isWide } = useLayout();
   return (
-    <Card highlight to={`/teams/${team.id}`} style={styles.card}>
-      <Pinnie name={team.name} color={team.color} size={48} />
+    <Card highlight gap={isWide ? 'xl' : 'md'} to={`/trophies/${league.id}?teamId=${team.id}`} style={styles.card}>
+      <Trophy sport={league.sport} size={isWide ? 112 : 72} />
       <Stack gap="none" grow>
         <Text variant="badge" tone="accent">
-          {t('playoffs.champions')}
+          {label}
         </Text>
-        <Text variant="figure">{team.name}</Text>
+        <Text variant={isWide ? 'display' : 'figure'}>{team.name}</Text>
+        {Boolean(caption) && <Text tone="muted">{caption}</Text>}
       </Stack>
-      <Icon name="trophy" tone="accent" size={40} />
+      <Pinnie name={team.name} color={team.color} size={isWide ? 76 : 44} />
     </Card>
   );
 };

@@ -25,7 +25,7 @@ const DivisionPlayoffs = ({ league, division }) => (
   <Loaded read={useBrackets(league.id)}>
     {({ items }) => {
       const bracket = items.find(({ id }) => id === division.bracketId);
-      return bracket ? <Bracket bracket={bracket} myTeamId={league.myTeamId} /> : <NoBracket league={league} />;
+      return bracket ? <Bracket bracket={bracket} league={league} /> : <NoBracket league={league} />;
     }}
   </Loaded>
 );

@@ -31,7 +31,7 @@ const PublishedBracket = ({ league, bracket }) => {
       title={divisionNames.join(', ') || t('playoffs.bracket')}
       link={!bracket.games.some(hasEnteredResult) && { label, onPress: deleteBracket }}
     >
-      <Bracket bracket={bracket} />
+      <Bracket bracket={bracket} league={league} />
     </Section>
   );
 };

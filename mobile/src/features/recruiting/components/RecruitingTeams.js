@@ -18,7 +18,7 @@ const RecruitingTeams = ({ leagueId }) => {
       icon="account-group"
       title={t('recruiting.noTeams')}
       body={t('recruiting.noTeamsBody')}
-      action={{ kind: 'secondary', label: t('teams.mine.join'), to: '/join' }}
+      action={{ kind: 'secondary', label: t('teams.join.enterCode'), to: '/join' }}
     />
   );
 

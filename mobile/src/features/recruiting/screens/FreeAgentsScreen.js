@@ -13,7 +13,7 @@ const FreeAgentsContent = ({ summary: { league, myTeam, myListing, isRosterOpen 
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   if (!isRosterOpen) {
-    const action = { label: t('teams.browseLeagues'), to: '/leagues' };
+    const action = { label: t('leagues.browse'), to: '/leagues' };
     return (
       <EmptyState
         icon="calendar-lock"

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, ListRow, Loaded, Pinnie, Skeleton, Text } from '../../../components';
+import { EmptyState, List, Loaded, Skeleton, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { describeNights } from '../../leagues/descriptions';
+import TeamRow from '../../teams/components/TeamRow';
 import { describeRoster } from '../describeRoster';
 import { useDivisionTeams } from '../registrationApi';
 import RosterStateBadge from './RosterStateBadge';
@@ -15,17 +16,15 @@ const DivisionTeams = ({ league, division }) => {
 
   return (
     <>
-      <Text tone="muted">{joinParts([division.name, capacity, describeNights(division, t, format)])}</Text>
+      <Text tone="muted">{joinParts([capacity, describeNights(division, t, format)])}</Text>
       <Loaded read={useDivisionTeams(division)} skeleton={<Skeleton height={56} />}>
         {({ items }) =>
           items.length ? (
             <List>
               {items.map(team => (
-                <ListRow
+                <TeamRow
                   key={team.id}
-                  to={`/teams/${team.id}`}
-                  start={<Pinnie name={team.name} color={team.color} size={32} />}
-                  title={team.name}
+                  team={team}
                   subtitle={joinParts([team.groupName, describeRoster(team, league, t)])}
                   highlight={team.id === league.myTeamId}
                   end={<RosterStateBadge state={team.rosterState} />}

@@ -31,7 +31,7 @@ const CampusScores = () => {
       icon="scoreboard"
       title={t('scoreboard.noGames')}
       body={t('scoreboard.noGamesBody')}
-      action={{ label: t('play.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
 
@@ -42,7 +42,7 @@ const CampusScores = () => {
         {() =>
           GROUPS.filter(group => games.some(group.includes)).map(group => (
             <Section key={group.titleKey} title={t(group.titleKey)}>
-              <GameGrid games={games.filter(group.includes)} hideDay />
+              <GameGrid showLeague games={games.filter(group.includes)} hideDay />
             </Section>
           ))
         }

@@ -41,7 +41,7 @@ const FollowedTeams = () => {
       icon="star-outline"
       title={t('scoreboard.noFollows')}
       body={t('scoreboard.noFollowsBody')}
-      action={{ label: t('play.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
   return (

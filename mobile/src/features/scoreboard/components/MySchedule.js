@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Section, Skeleton } from '../../../components';
+import CalendarFeedCard from '../../calendar/components/CalendarFeedCard';
 import { useGames } from '../../games/gamesApi';
 import { MY_RESULTS_FILTERS, MY_SCHEDULE_FILTERS } from '../scoreboardApi';
 import GameGrid from './GameGrid';
@@ -13,7 +14,7 @@ const MySchedule = () => {
       icon="calendar-blank"
       title={t('scoreboard.noOwnGames')}
       body={t('scoreboard.noOwnGamesBody')}
-      action={{ label: t('play.browseLeagues'), to: '/leagues' }}
+      action={{ label: t('leagues.browse'), to: '/leagues' }}
     />
   );
 
@@ -21,12 +22,13 @@ const MySchedule = () => {
     <>
       <Section title={t('scoreboard.groups.upcoming')}>
         <PagedList list={schedule} empty={empty} skeleton={<Skeleton height={120} />}>
-          {games => <GameGrid games={games} />}
+          {games => <GameGrid games={games} showLeague />}
         </PagedList>
       </Section>
+      {schedule.items.length > 0 && <CalendarFeedCard />}
       {results.items.length > 0 && (
         <Section title={t('scoreboard.groups.finished')}>
-          <PagedList list={results}>{games => <GameGrid games={games} />}</PagedList>
+          <PagedList list={results}>{games => <GameGrid games={games} showLeague />}</PagedList>
         </Section>
       )}
     </>

@@ -15,7 +15,7 @@ function describeRow(row, rows, t) {
   if (row.isWithdrawn) return t('registration.states.withdrawn');
   if (!row.tiebreak || row.wins + row.losses + row.ties === 0) return null;
   const isAhead = rows.some(other => other.points === row.points && other.rank > row.rank);
-  return t(`leagues.tiebreaks.${isAhead ? 'ahead' : 'behind'}.${row.tiebreak}`);
+  return isAhead ? t(`leagues.tiebreaks.${row.tiebreak}`) : null;
 }
 
 const StandingsTable = ({ league, division, rows }) => {

@@ -12,7 +12,7 @@ import {
   Skeleton,
   Text,
 } from '../../../components';
-import { useFormat } from '../../../i18n/useFormat';
+import GameGrid from '../../scoreboard/components/GameGrid';
 import { useSports } from '../../sports/sportsApi';
 import { formatHighlights } from '../recapText';
 import { useGamePreview } from '../storiesApi';
@@ -23,6 +23,7 @@ const TeamPreview = ({ team, sport, preview: { form, topScorers } }) => {
   return (
     <List>
       <ListRow
+        to={`/teams/${team.id}`}
         start={<Pinnie name={team.name} color={team.color} />}
         title={team.name}
         subtitle={t(form.length ? 'stories.recentForm' : 'stories.noResults')}
@@ -31,7 +32,7 @@ const TeamPreview = ({ team, sport, preview: { form, topScorers } }) => {
       {topScorers.map(player => (
         <PlayerRow
           key={player.userId}
-          player={player}
+          player={{ ...player, jerseyColor: team.color }}
           subtitle={t('stories.topScorer', {
             count: player.gameCount,
             stats: formatHighlights({ ...sport, stats: scoringStats }, player.values),
@@ -44,23 +45,13 @@ const TeamPreview = ({ team, sport, preview: { form, topScorers } }) => {
 
 const PastMeetings = ({ meetings }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   if (!meetings.length) return <Text tone="muted">{t('stories.firstMeeting')}</Text>;
   return (
     <>
       <Text variant="strong" tone="muted" level={3}>
         {t('stories.pastMeetings')}
       </Text>
-      <List>
-        {meetings.map(meeting => (
-          <ListRow
-            key={meeting.id}
-            to={`/games/${meeting.id}`}
-            title={`${meeting.home.name} ${meeting.homeScore}–${meeting.awayScore} ${meeting.away.name}`}
-            subtitle={`${format.fullDate(meeting.startsAt)} · ${meeting.leagueName}`}
-          />
-        ))}
-      </List>
+      <GameGrid games={meetings} />
     </>
   );
 };

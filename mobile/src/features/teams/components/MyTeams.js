@@ -18,7 +18,7 @@ const MyTeams = () => {
   const teams = useMyTeams().items;
   if (!teams.length) return null;
   return (
-    <Section title={t('teams.mine.title')} link={{ label: t('teams.mine.join'), to: '/join' }}>
+    <Section title={t('teams.mine.title')} link={{ label: t('teams.join.enterCode'), to: '/join' }}>
       <List>
         {teams.map(team => (
           <TeamRow key={team.id} team={team} subtitle={team.leagueName} end={<TeamStatus team={team} />} />

@@ -1,18 +1,14 @@
 import { isFinished } from '@pinnie/rules/games';
 import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Grid, PagedList, Section } from '../../../components';
-import GameCard from '../../games/components/GameCard';
+import { EmptyState, PagedList, Section } from '../../../components';
 import { useGames } from '../../games/gamesApi';
+import GameGrid from '../../scoreboard/components/GameGrid';
 
 const GameSection = ({ title, games }) =>
   games.length > 0 && (
     <Section title={title}>
-      <Grid min={300}>
-        {games.map(game => (
-          <GameCard key={game.id} game={game} />
-        ))}
-      </Grid>
+      <GameGrid games={games} />
     </Section>
   );
 

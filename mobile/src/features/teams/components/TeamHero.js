@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../api';
-import { BackButton, Glow, Icon, IconButton, Pinnie, Row, Stack, Tap, Text, WaitingBadge } from '../../../components';
+import { Icon, IconButton, Row, Tap, Text, WaitingBadge } from '../../../components';
+import CrestHero from '../../../components/CrestHero';
 import { shareLink } from '../../../services/shareLink';
-import { pinnieColors, sizes, space } from '../../../theme/theme';
-import { useLayout } from '../../../theme/useLayout';
+import { sizes, space } from '../../../theme/theme';
 import FollowButton from '../../scoreboard/components/FollowButton';
 import { useSports } from '../../sports/sportsApi';
 
@@ -21,7 +21,7 @@ const HeroLinks = ({ team }) => {
   const { t } = useTranslation();
   const sport = useSports().get(team.sport);
   return (
-    <Row wrap gap="none">
+    <Row wrap gap="none" style={styles.links}>
       <HeroLink icon={sport.icon} label={team.leagueName} to={`/leagues/${team.leagueId}`} />
       {team.group && (
         <HeroLink
@@ -36,46 +36,30 @@ const HeroLinks = ({ team }) => {
 
 const TeamHero = ({ team }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const { serverUrl } = useRuntime();
-  // Two links do not fit beside the crest on a phone.
-  const hasInlineLinks = isWide || !team.group;
   const shareTeam = () => shareLink(team.name, `${serverUrl}/teams/${team.id}`);
+  const icons = (
+    <>
+      <WaitingBadge record={`team:${team.id}`} />
+      {!team.withdrawnAt && <FollowButton team={team} />}
+      <IconButton icon="share-variant" label={t('teams.shareTeam')} onPress={shareTeam} />
+    </>
+  );
 
   return (
-    <View style={[styles.hero, isWide && styles.wideHero]}>
-      <View style={styles.glow}>
-        <Glow color={pinnieColors[team.color]} opacity={0.3} />
-      </View>
-      <Row gap="xs" style={styles.toolbar}>
-        <BackButton />
-        <Stack grow />
-        {!team.withdrawnAt && <FollowButton team={team} />}
-        <IconButton icon="share-variant" label={t('teams.shareTeam')} onPress={shareTeam} />
-      </Row>
-      <Row gap="lg">
-        <Pinnie name={team.name} color={team.withdrawnAt ? undefined : team.color} size={isWide ? 104 : 84} />
-        <Stack gap="none" grow>
-          <Row wrap>
-            <Text variant="caption" tone="muted">{`${team.season} · ${team.divisionName}`}</Text>
-            <WaitingBadge record={`team:${team.id}`} />
-          </Row>
-          <Text variant={isWide ? 'display' : 'title'} level={1}>
-            {team.name}
-          </Text>
-          {hasInlineLinks && <HeroLinks team={team} />}
-        </Stack>
-      </Row>
-      {!hasInlineLinks && <HeroLinks team={team} />}
-    </View>
+    <CrestHero
+      name={team.name}
+      color={team.withdrawnAt ? undefined : team.color}
+      subtitle={`${team.season} · ${team.divisionName}`}
+      icons={icons}
+    >
+      <HeroLinks team={team} />
+    </CrestHero>
   );
 };
 
 const styles = StyleSheet.create({
-  hero: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.lg, paddingTop: space.sm },
-  wideHero: { paddingHorizontal: space.xxl + space.xs, paddingBottom: space.section },
-  glow: { position: 'absolute', top: -70, left: -120, width: 380, height: 360, pointerEvents: 'none' },
-  toolbar: { marginHorizontal: -space.sm, marginBottom: space.md },
+  links: { marginVertical: -space.md },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ const CreateTeamContent = ({ league, divisionId }) => {
         icon="calendar-lock"
         title={t('teams.create.closed')}
         body={t('teams.create.closedBody')}
-        action={{ label: t('teams.browseLeagues'), to: '/leagues' }}
+        action={{ label: t('leagues.browse'), to: '/leagues' }}
       />
     );
   }

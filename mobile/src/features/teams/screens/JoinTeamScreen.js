@@ -29,6 +29,10 @@ const JoinTeamScreen = ({ route }) => {
   const lookup = usePreview('/teams/lookup', inviteCode.length === INVITE_LENGTH ? { inviteCode } : null);
   const { data: team, error: lookupError } = lookup.isFetching ? {} : lookup;
   const isMember = team?.members.some(member => member.userId === me.id);
+  const leagueId = route.params?.leagueId;
+  const noCodeLink = leagueId
+    ? { label: t('teams.join.findTeam'), to: `/leagues/${encodeURIComponent(leagueId)}/free-agents` }
+    : { label: t('teams.join.noCode'), to: '/leagues' };
 
   return (
     <Screen narrow title={t('teams.join.title')}>
@@ -48,7 +52,7 @@ const JoinTeamScreen = ({ route }) => {
       ) : (
         <SubmitButton form={form} label={t('teams.join.submit')} />
       )}
-      {team ? <WaiverBanner /> : <Button kind="quiet" label={t('teams.join.noCode')} to="/leagues" />}
+      {team ? <WaiverBanner /> : <Button kind="quiet" {...noCodeLink} />}
     </Screen>
   );
 };

@@ -10,6 +10,7 @@ import InviteCard from '../components/InviteCard';
 import Roster from '../components/Roster';
 import TeamGames from '../components/TeamGames';
 import TeamHero from '../components/TeamHero';
+import TeamNextGame from '../components/TeamNextGame';
 import TeamRecord from '../components/TeamRecord';
 import TeamSettings from '../components/TeamSettings';
 import { useTeam, useTeamRole } from '../teamsApi';
@@ -22,6 +23,7 @@ const DesktopColumns = ({ team, canManage, hasSettings }) => (
     side={
       <>
         <TeamRecord team={team} />
+        <TeamNextGame team={team} />
         <TrophyShelf teamId={team.id} />
         <InviteCard team={team} />
         {hasSettings && <TeamSettings team={team} />}
@@ -43,6 +45,7 @@ const PhoneTabs = ({ team, canManage, hasSettings }) => {
   return (
     <>
       <TeamRecord team={team} />
+      <TeamNextGame team={team} />
       <TrophyShelf teamId={team.id} />
       <Tabs options={tabs.map(value => ({ value, label: t(`teams.tabs.${value}`) }))} value={tab} onChange={setTab} />
       {tab === 'roster' && (
