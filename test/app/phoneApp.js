@@ -2,6 +2,7 @@ import { afterEach } from '@jest/globals';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../mobile/App';
+import { updatePrompts } from '../../mobile/src/components/prompts';
 import { createRuntime } from '../../mobile/src/runtime';
 import { credentials } from '../../mobile/src/services/credentials';
 import { createPushService } from '../../mobile/src/services/pushService';
@@ -21,6 +22,7 @@ export function killApp() {
   screen.unmount();
   runtime.stop();
   runtime = null;
+  updatePrompts({ toast: null, question: null });
 }
 
 async function mountApp(path) {

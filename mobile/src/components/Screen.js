@@ -3,15 +3,27 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SyncBanners from '../features/outbox/components/SyncBanners';
-import { useHasTabBar } from '../navigation/ShownContext';
+import { useHasTabBar, useIsShown } from '../navigation/ShownContext';
 import { colors, radius, sizes, space } from '../theme/theme';
 import { useLayout } from '../theme/useLayout';
 import Dock from './Dock';
 import { NearEndContext } from './NearEndContext';
 import PageScroll from './PageScroll';
+import { updatePrompts } from './prompts';
 import ScreenHeader from './ScreenHeader';
 
 const NEAR_END_PX = 600;
+
+/** Keeps snackbars above a dock of `dockHeight` while its screen is shown. */
+function useDockOffset(dockHeight) {
+  const isActive = useIsShown() && dockHeight > 0;
+  const dockOffset = dockHeight + (useHasTabBar() ? sizes.tabBar : 0);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    updatePrompts({ dockOffset });
+    return () => updatePrompts({ dockOffset: null });
+  }, [isActive, dockOffset]);
+}
 
 /**
  * The frame of every screen: title, sync banners and a scrolling body.
@@ -24,7 +36,9 @@ const Screen = ({ title, pageTitle = title, hero, footer, narrow, children, ...h
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const [nearEnd] = useState(() => new Set());
-  const [dockHeight, setDockHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const dockHeight = footer ? measuredHeight : 0;
+  useDockOffset(dockHeight);
   useEffect(() => navigation.setOptions({ title: pageTitle }), [navigation, pageTitle]);
 
   const column = [styles.column, isWide && styles.wideColumn, narrow && styles.narrow];
@@ -40,7 +54,7 @@ const Screen = ({ title, pageTitle = title, hero, footer, narrow, children, ...h
       <PageScroll
         onScroll={onScroll}
         scrollEventThrottle={100}
-        dockHeight={footer ? dockHeight : 0}
+        dockHeight={dockHeight}
         contentContainerStyle={!footer && { paddingBottom: bottomInset }}
       >
         {hero}
@@ -53,7 +67,7 @@ const Screen = ({ title, pageTitle = title, hero, footer, narrow, children, ...h
       {footer && (
         <Dock
           bottomInset={bottomInset}
-          onHeightChange={setDockHeight}
+          onHeightChange={setMeasuredHeight}
           style={[styles.dock, !isWide && styles.roundedDock]}
         >
           <View style={[column, styles.footer]}>{footer}</View>

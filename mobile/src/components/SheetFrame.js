@@ -1,8 +1,15 @@
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import SheetPanel from './SheetPanel';
 
-const SheetFrame = ({ overlay, ...props }) => (
-  <Modal transparent statusBarTranslucent aria-label={props.title} onRequestClose={props.onClose}>
+// A phone hides a covered modal from screen readers, whereas react-native-web only removes its dialog role.
+const SheetFrame = ({ overlay, isCovered, ...props }) => (
+  <Modal
+    transparent
+    statusBarTranslucent
+    aria-label={props.title}
+    aria-hidden={isCovered && Platform.OS === 'web'}
+    onRequestClose={props.onClose}
+  >
     <SheetPanel {...props} />
     {overlay}
   </Modal>

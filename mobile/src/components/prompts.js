@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-let state = { toast: null, question: null, update: null, sheetIds: [] };
+let state = { toast: null, question: null, update: null, sheetIds: [], dockOffset: null };
 const listeners = new Set();
 let toastCount = 0;
 
@@ -14,11 +14,18 @@ export function updatePrompts(change) {
   listeners.forEach(listener => listener());
 }
 
-/** Returns what `PromptHost` renders. `sheetIds` lists the open sheets, with the topmost last. */
+/**
+ * Returns what `PromptHost` renders. `sheetIds` lists the open sheets, with the topmost last. `dockOffset` is the
+ * distance from the bottom of the safe area to the top of the shown screen's dock, or null without a dock.
+ */
 export const usePrompts = () => useSyncExternalStore(addListener, () => state);
 
 export const useHasOpenSheet = () =>
   useSyncExternalStore(addListener, () => state.sheetIds.length > 0 || state.question !== null);
+
+/** Returns whether a question or a later sheet is open above `sheetId`. */
+export const useIsSheetCovered = sheetId =>
+  useSyncExternalStore(addListener, () => state.question !== null || state.sheetIds.slice(0, -1).includes(sheetId));
 
 /** Marks `sheetId` as open until the returned function is called. */
 export function registerSheet(sheetId) {

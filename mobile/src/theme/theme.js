@@ -70,6 +70,6 @@ export const maxFontScale = { body: 2, compact: 1.3 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, page: 48 };
 export const radius = { badge: 6, button: 12, card: 16, hero: 22, pill: 999 };
-export const sizes = { touch: 44, rail: 232, desktop: 1024, content: 1400, narrow: 720, side: 320 };
+export const sizes = { touch: 44, tabBar: 68, rail: 232, desktop: 1024, content: 1400, narrow: 720, side: 320 };
 
 export const hairline = { borderWidth: 1, borderColor: colors.border };

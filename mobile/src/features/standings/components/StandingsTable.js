@@ -1,6 +1,6 @@
 import { findExclusion } from '@pinnie/rules/playoffs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FormDiscs, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, fonts, tint } from '../../../theme/theme';
@@ -21,14 +21,13 @@ function describeRow(row, rows, t) {
 const StandingsTable = ({ league, division, rows }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
   const hasAllColumns = useLayout().width >= ALL_COLUMNS_MIN_WIDTH;
   const lastQualifier = league.playoffTeams && rows.filter(row => !findExclusion(row, league))[league.playoffTeams - 1];
   const hasRatings = rows.some(row => row.sportsmanshipAvg !== null);
   const recordWidth = Math.max(...rows.map(row => format.record(row).length)) * RECORD_CHARACTER_WIDTH;
   const createColumn = (key, width, getText, textProps) => ({
     key,
-    width: width * fontScale,
+    width,
     title: t(`leagues.table.${key}`),
     align: 'center',
     render: row => <Text {...textProps}>{getText(row)}</Text>,
