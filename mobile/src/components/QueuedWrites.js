@@ -1,19 +1,28 @@
 import { useWaiting } from '../api/writes';
+import { useFormat } from '../i18n/useFormat';
+import IconDisc from './IconDisc';
 import List from './List';
 import ListRow from './ListRow';
 import WaitingBadge from './WaitingBadge';
 
-/** Lists the unsent writes to `record` by label, for records that have no row until the server creates them. */
-const QueuedWrites = ({ record }) => {
-  const writes = useWaiting(record).filter(({ state }) => state !== 'sent');
+/** Lists the unsent writes whose record starts with `record`, for records that have no row until the server creates them. */
+const QueuedWrites = ({ record, icon = 'clock-outline' }) => {
+  const format = useFormat();
+  const writes = useWaiting(record).filter(write => write.state !== 'sent');
+  if (!writes.length) return null;
   return (
-    writes.length > 0 && (
-      <List>
-        {writes.map(write => (
-          <ListRow key={write.key} title={write.label} end={<WaitingBadge record={write.record} />} />
-        ))}
-      </List>
-    )
+    <List>
+      {writes.map(write => (
+        <ListRow
+          key={write.key}
+          start={<IconDisc icon={icon} tone="attention" />}
+          title={write.label}
+          subtitle={format.when(write.madeAt)}
+          end={<WaitingBadge record={write.record} />}
+          to="/outbox"
+        />
+      ))}
+    </List>
   );
 };
 

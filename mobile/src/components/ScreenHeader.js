@@ -2,12 +2,13 @@ import { StyleSheet } from 'react-native';
 import { sizes, space } from '../theme/theme';
 import { useLayout } from '../theme/useLayout';
 import BackButton from './BackButton';
+import { StretchContext } from './Button';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 
 const ScreenHeader = ({ title, eyebrow, subtitle, badge, icons, actions, large }) => {
-  const { isWide } = useLayout();
+  const { isWide, width } = useLayout();
   return (
     <Stack>
       <Row gap="xs" style={styles.bar}>
@@ -37,7 +38,11 @@ const ScreenHeader = ({ title, eyebrow, subtitle, badge, icons, actions, large }
         )}
         {icons}
       </Row>
-      {!isWide && actions && <Row wrap>{actions}</Row>}
+      {!isWide && actions && (
+        <Row wrap>
+          <StretchContext value={width < sizes.narrow}>{actions}</StretchContext>
+        </Row>
+      )}
     </Stack>
   );
 };

@@ -39,8 +39,8 @@ export default {
   privateCard: 'Player card is private',
   waiver: {
     notRequired: 'No waiver is required',
-    signed: 'Waiver signed {{date}}',
-    missing: 'Waiver not signed',
+    signed: 'Waiver accepted {{date}}',
+    missing: 'Waiver not accepted',
     version: '{{title}}, version {{version}}',
   },
   goodStanding: 'In good standing',

@@ -39,8 +39,8 @@ export default {
   privateCard: 'Su tarjeta es privada',
   waiver: {
     notRequired: 'No se exige exención',
-    signed: 'Exención firmada el {{date}}',
-    missing: 'Exención sin firmar',
+    signed: 'Exención aceptada el {{date}}',
+    missing: 'Exención sin aceptar',
     version: '{{title}}, versión {{version}}',
   },
   goodStanding: 'Sin sanciones vigentes',

@@ -1,5 +1,5 @@
 export default {
-  subtitle: 'Participation by season, sport and venue',
+  subtitle: 'Choose a figure to chart it by season and sport',
   printTitle: '{{school}}: participation report',
   allSeasons: 'All seasons',
   allSports: 'All sports',
@@ -9,6 +9,7 @@ export default {
   empty: 'No figures yet',
   emptyBody: 'Reports fill in as teams register and results come in.',
   createLeague: 'Create a league',
+  charts: { seasons: '{{figure}} by season', sports: '{{figure}}: top sports' },
   tables: { seasons: 'By season', sports: 'By sport', venues: 'Venue use' },
   names: { seasons: 'Season', sports: 'Sport', venues: 'Venue' },
   fields: {

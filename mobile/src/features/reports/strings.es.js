@@ -1,5 +1,5 @@
 export default {
-  subtitle: 'Participación por temporada, deporte y sede',
+  subtitle: 'Elige una cifra para verla por temporada y deporte',
   printTitle: '{{school}}: informe de participación',
   allSeasons: 'Histórico',
   allSports: 'Todo deporte',
@@ -9,6 +9,7 @@ export default {
   empty: 'Aún no hay cifras',
   emptyBody: 'Los informes se completan a medida que se inscriben equipos y llegan resultados.',
   createLeague: 'Crear una liga',
+  charts: { seasons: '{{figure}} por temporada', sports: '{{figure}}: principales deportes' },
   tables: { seasons: 'Por temporada', sports: 'Por deporte', venues: 'Uso de sedes' },
   names: { seasons: 'Temporada', sports: 'Deporte', venues: 'Sede' },
   fields: {
@@ -17,7 +18,7 @@ export default {
     teamCount: 'Equipos',
     gameCount: 'Partidos',
     forfeitRate: 'Incomparecencia',
-    returningRate: 'Repiten',
+    returningRate: 'Retención',
     hours: 'Horas jugadas',
     forfeitCount: 'Incomparecencias',
     cancelledCount: 'Cancelados',

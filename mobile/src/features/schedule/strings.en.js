@@ -1,6 +1,6 @@
 export default {
   title: 'Schedule builder',
-  subtitle: 'Every published game, week by week',
+  subtitle: 'Published games by week. Choose a league to print or export it.',
   plan: 'Plan a season',
   import: 'Import',
   league: 'League',
@@ -22,6 +22,8 @@ export default {
   leagueCount_one: '1 league',
   leagueCount_other: '{{count}} leagues',
   emptyWeek: 'No games this week',
+  nextGameOn: 'The next game is on {{date}}.',
+  showThatWeek: 'Show that week',
   emptyWeekBody: 'Choose leagues, dates and venues, and Pinnie drafts a fair schedule in seconds.',
 
   noLeagues: 'No open league to plan',
@@ -40,12 +42,12 @@ export default {
   nightsHint: 'A division with its own nights and hours keeps them. Venue hours always apply.',
   format: 'Format',
   meetings: { 1: 'Round robin', 2: 'Double round robin' },
-  gameCap: 'Most games a team',
+  gameCap: 'Most games per team',
   noCap: 'No cap',
   gameCapHint: 'Games that are already published count toward the cap.',
-  effort: 'Search',
+  effort: 'Planning',
   efforts: { default: 'Standard', thorough: 'Thorough' },
-  effortHint: 'A thorough search takes ten times as long, and helps when courts are scarce.',
+  effortHint: 'Thorough planning takes ten times as long, and helps when courts are scarce.',
   generate: 'Generate draft',
 
   generating: 'Planning your season',
@@ -174,7 +176,7 @@ export default {
       detail_other: '{{count}} late games',
     },
   },
-  lateTitle: 'Late games a team',
+  lateTitle: 'Late games per team',
   lateNone: 'None',
   lateHint: 'A late game starts at 10 PM or after.',
 

@@ -1,6 +1,6 @@
 export default {
   title: 'Calendario',
-  subtitle: 'Todos los partidos publicados, semana a semana',
+  subtitle: 'Partidos publicados por semana. Elige una liga para imprimirla o exportarla.',
   plan: 'Planificar temporada',
   import: 'Importar',
   league: 'Liga',
@@ -22,6 +22,8 @@ export default {
   leagueCount_one: '1 liga',
   leagueCount_other: '{{count}} ligas',
   emptyWeek: 'No hay partidos esta semana',
+  nextGameOn: 'El próximo partido es el {{date}}.',
+  showThatWeek: 'Ver esa semana',
   emptyWeekBody: 'Elige ligas, fechas y sedes, y Pinnie prepara un calendario justo en segundos.',
 
   noLeagues: 'No hay ligas abiertas que planificar',
@@ -32,7 +34,7 @@ export default {
   divisionsOf: 'Divisiones de {{league}}',
   venuesOf: '{{league}} juega en',
   otherVenue: 'Otra sede',
-  otherVenuePlaceholder: 'Agrega una cancha o un campo',
+  otherVenuePlaceholder: 'Añade una cancha o un campo',
   firstDate: 'Primer día',
   lastDate: 'Último día',
   keepsLeagueDates: 'Mantener cada liga dentro de sus propias fechas',
@@ -72,12 +74,12 @@ export default {
   publishTitle_one: '¿Publicar 1 partido?',
   publishTitle_other: '¿Publicar {{count}} partidos?',
   publishBody: 'Todos verán los partidos de inmediato y cada jugador recibirá un solo mensaje con los suyos.',
-  publishWithout_one: '1 partido no tiene hora y queda fuera. Otro borrador puede agregarlo.',
-  publishWithout_other: '{{count}} partidos no tienen hora y quedan fuera. Otro borrador puede agregarlos.',
+  publishWithout_one: '1 partido no tiene hora y queda fuera. Otro borrador puede añadirlo.',
+  publishWithout_other: '{{count}} partidos no tienen hora y quedan fuera. Otro borrador puede añadirlos.',
   publishAction: 'Publicar y avisar',
   published: 'Calendario publicado',
   nothingLeft: 'Todos los partidos ya están publicados',
-  nothingLeftBody: 'Para agregar más, elige ida y vuelta o sube el límite.',
+  nothingLeftBody: 'Para añadir más, elige ida y vuelta o sube el límite.',
 
   calendar: 'Calendario semanal',
   dragHint:
@@ -109,8 +111,8 @@ export default {
   remedies: {
     laterEnd: 'Terminar el {{date}}',
     earlierStart: 'Empezar a las {{time}}',
-    extraNight: 'Agregar un día: {{weekday}}',
-    extraVenue: 'Agregar una sede más',
+    extraNight: 'Añadir un día: {{weekday}}',
+    extraVenue: 'Añadir una sede más',
     fewerBlockedTimes: 'Quitar los horarios bloqueados de {{teams}}',
   },
   leftOutCount_one: '1 equipo queda fuera',
@@ -179,16 +181,16 @@ export default {
   lateNone: 'Ninguno',
   lateHint: 'Un partido tardío empieza a las 22:00 o después.',
 
-  addGame: 'Agregar partido',
+  addGame: 'Añadir partido',
   addGameBody: 'Este partido se publica de inmediato y se avisa a ambos equipos.',
   homeTeam: 'Equipo local',
   awayTeam: 'Equipo visitante',
   playoffGame: 'Partido de eliminatoria',
-  playoffGameHint: 'No cuenta en la tabla y no puede terminar en empate',
+  playoffGameHint: 'No cuenta en la clasificación y no puede terminar en empate',
   championship: 'Final del campeonato',
   championshipHint: 'El ganador se lleva el trofeo',
-  addAndNotify: 'Agregar y avisar',
-  gameAdded: 'Partido agregado',
+  addAndNotify: 'Añadir y avisar',
+  gameAdded: 'Partido añadido',
 
   writes: {
     generate: 'Generar un borrador del calendario',

@@ -2,6 +2,7 @@ export default {
   day: 'Day',
   previousDay: 'Previous day',
   nextDay: 'Next day',
+  scoreThisDay: "Enter this day's scores",
   needsYou: 'Needs you',
   noTasks: 'Nothing is waiting for you.',
   moreTasks: 'Show {{hiddenCount}} more',
@@ -21,7 +22,7 @@ export default {
     checkIns: 'Players checked in',
     checkInsNote: 'of {{total}} on those rosters',
     notStarted: 'No game has started',
-    missingScores: 'Scores missing',
+    missingScores: 'Missing scores',
     oldest: 'Oldest from {{date}}',
     upToDate: 'Every result is in',
     forfeitRate: 'Forfeit rate',
@@ -35,6 +36,7 @@ export default {
     free: 'Free',
     busy: 'In use',
     closed: 'Closed',
+    offHours: 'Not open',
     empty: 'No games on this day',
     emptyBody: 'Choose another day, or plan more games.',
     openSchedule: 'Open the schedule',
@@ -64,7 +66,7 @@ export default {
     postponedGames: 'Find make-up slots',
     ejections: 'Review',
     failedNotices: 'See who missed it',
-    waitlist: 'Open registration',
+    waitlist: 'See the waitlist',
     unscheduledLeague: 'Build the schedule',
     playoffsDue: 'Set up playoffs',
     affiliations: 'Approve or decline',
@@ -72,6 +74,7 @@ export default {
   },
   setup: {
     title: 'Get {{school}} playing',
+    next: 'Next: {{step}}',
     progress: '{{done}} of {{total}} steps to your first schedule',
     league: {
       title: 'Create a league',
@@ -81,7 +84,7 @@ export default {
     registration: {
       title: 'Open registration',
       body: '{{league}} is still a draft, so only staff can see it.',
-      action: 'Open the league',
+      action: 'Go to the league',
     },
     venues: {
       title: 'Add your venues',

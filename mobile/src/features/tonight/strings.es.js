@@ -2,6 +2,7 @@ export default {
   day: 'Día',
   previousDay: 'Día anterior',
   nextDay: 'Día siguiente',
+  scoreThisDay: 'Anotar los resultados del día',
   needsYou: 'Pendientes',
   noTasks: 'No tienes nada pendiente.',
   moreTasks: 'Ver {{hiddenCount}} más',
@@ -31,10 +32,11 @@ export default {
   board: {
     label: 'Partidos por sede y hora',
     needsScore: 'Sin resultado',
-    short: 'Faltan',
+    short: 'Incompleto',
     free: 'Libre',
     busy: 'En uso',
-    closed: 'Cerrado',
+    closed: 'Cerrada',
+    offHours: 'Fuera de horario',
     empty: 'No hay partidos este día',
     emptyBody: 'Elige otro día o programa más partidos.',
     openSchedule: 'Abrir el calendario',
@@ -64,7 +66,7 @@ export default {
     postponedGames: 'Buscar horarios',
     ejections: 'Revisar',
     failedNotices: 'Ver a quién no llegó',
-    waitlist: 'Ver la inscripción',
+    waitlist: 'Ver la lista de espera',
     unscheduledLeague: 'Crear el calendario',
     playoffsDue: 'Preparar las eliminatorias',
     affiliations: 'Aprobar o rechazar',
@@ -72,6 +74,7 @@ export default {
   },
   setup: {
     title: 'Pon a jugar a {{school}}',
+    next: 'Siguiente: {{step}}',
     progress: '{{done}} de {{total}} pasos para tu primer calendario',
     league: {
       title: 'Crea una liga',
@@ -81,7 +84,7 @@ export default {
     registration: {
       title: 'Abre la inscripción',
       body: '{{league}} aún es un borrador, así que solo la ve el personal.',
-      action: 'Abrir la liga',
+      action: 'Ir a la liga',
     },
     venues: {
       title: 'Añade tus sedes',

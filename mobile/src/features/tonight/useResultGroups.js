@@ -10,6 +10,12 @@ const ACTIONS = [
   { labelKey: 'notices.composer.title', icon: 'bullhorn', path: '/admin/notices/new' },
   { labelKey: 'closures.makeUps.title', icon: 'calendar-sync', path: '/admin/make-ups' },
 ];
+const PAGES_OUTSIDE_MENU = [
+  { labelKey: 'leagues.newLeague', icon: 'plus', path: '/admin/leagues/new' },
+  { labelKey: 'imports.title', icon: 'file-upload-outline', path: '/admin/schedule/import' },
+  { labelKey: 'sports.title', icon: 'whistle', path: '/admin/sports' },
+  { labelKey: 'waivers.title', icon: 'file-sign', path: '/admin/waiver' },
+];
 const PAGES = CONSOLE_MENU.flatMap(group => group.items).map(item => ({
   ...item,
   labelKey: `common.menu.${item.key}`,
@@ -38,7 +44,7 @@ export function useResultGroups(query, { players, teams, leagues }) {
       subtitle: season,
       start: <IconDisc icon={sports.get(sport).icon} color={pinnieColors[sports.get(sport).color]} size={28} />,
     })),
-    pages: (query ? [...ACTIONS, ...PAGES] : ACTIONS)
+    pages: (query ? [...ACTIONS, ...PAGES, ...PAGES_OUTSIDE_MENU] : ACTIONS)
       .map(({ labelKey, icon, path }) => ({ path, title: t(labelKey), start: <IconDisc icon={icon} size={28} /> }))
       .filter(page => fold(page.title).includes(fold(query))),
   };

@@ -15,6 +15,8 @@ export default {
   beforeTime: 'Until {{to}}',
   allDay: 'All day',
   anyTime: 'Any time',
+  openAnyTime: 'Open at any time',
+  setHours: 'Set hours or closed dates',
   noHours: 'no hours set',
   closedToday: 'Closed today',
   closedOn: 'Closed {{dates}}',

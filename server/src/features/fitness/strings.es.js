@@ -19,8 +19,8 @@ export default {
     promoted_other: 'Ya tienes lugar en {{count}} clases',
   },
   log: {
-    created_one: '{{actor}} agregó la clase {{title}}',
-    created_other: '{{actor}} agregó la clase {{title}} por {{count}} semanas',
+    created_one: '{{actor}} añadió la clase {{title}}',
+    created_other: '{{actor}} añadió la clase {{title}} por {{count}} semanas',
     updated_one: '{{actor}} editó la clase {{title}}',
     updated_other: '{{actor}} editó {{count}} semanas de la clase {{title}}',
     cancelled_one: '{{actor}} canceló la clase {{title}}',

@@ -25,7 +25,7 @@ export default {
     declinedBody: '{{team}} sigue jugando sus partidos, pero no suma puntos de copa para {{group}}.',
   },
   log: {
-    created: '{{actor}} agregó el grupo {{group}}',
+    created: '{{actor}} añadió el grupo {{group}}',
     updated: '{{actor}} editó el grupo {{group}}',
     archived: '{{actor}} archivó el grupo {{group}}',
     deleted: '{{actor}} eliminó el grupo {{group}}',

@@ -11,16 +11,16 @@ export default {
   startsBeforeFeeder: 'Este partido espera al ganador de otro que termina el {{when}}. Elige una hora posterior.',
   excluded: {
     withdrawn: '{{team}} se retiró',
-    forfeits: '{{team}} tiene demasiadas incomparecencias para los playoffs',
-    sportsmanship: '{{team}} no alcanza el promedio de deportividad de los playoffs',
+    forfeits: '{{team}} tiene demasiadas incomparecencias para las eliminatorias',
+    sportsmanship: '{{team}} no alcanza el promedio de deportividad de las eliminatorias',
     noGames: '{{team}} no ha jugado ningún partido',
   },
   notices: {
-    qualified: 'Tu equipo está en los playoffs',
+    qualified: 'Tu equipo está en las eliminatorias',
     nextGame: 'Tu próximo partido de playoffs',
     needsTime: 'El personal anunciará la hora.',
     corrected: {
-      title: 'Cambió un resultado de los playoffs',
+      title: 'Cambió un resultado de las eliminatorias',
       body: 'El personal cambió un resultado de {{league}} y tu equipo ya no está en la siguiente ronda.',
     },
     deleted: {

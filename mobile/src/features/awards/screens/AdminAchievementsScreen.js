@@ -1,8 +1,8 @@
 import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWaiting } from '../../../api';
-import { Button, EmptyState, List, ListRow, Loaded, Screen, Tabs, WaitingBadge } from '../../../components';
+import { Button, EmptyState, Loaded, Screen, Tabs } from '../../../components';
+import QueuedWrites from '../../../components/QueuedWrites';
 import { useParam } from '../../../navigation';
 import { useAchievements } from '../awardsApi';
 import AchievementEditor from '../components/AchievementEditor';
@@ -11,18 +11,6 @@ import GrantAwardSheet from '../components/GrantAwardSheet';
 import ManualAwardTable from '../components/ManualAwardTable';
 
 const TAB_KEYS = ['custom', 'builtIn', 'manual'];
-
-const QueuedWrites = () => {
-  const writes = useWaiting('achievement:').filter(write => write.state !== 'sent');
-  if (!writes.length) return null;
-  return (
-    <List>
-      {writes.map(write => (
-        <ListRow key={write.key} title={write.label} end={<WaitingBadge record={write.record} />} />
-      ))}
-    </List>
-  );
-};
 
 const CatalogTab = ({ tab, achievements, onEdit }) => {
   const { t } = useTranslation();
@@ -61,7 +49,7 @@ const AdminAchievementsScreen = () => {
   return (
     <Screen title={t('common.menu.achievements')} subtitle={t('awards.admin.subtitle')} actions={actions}>
       <Tabs options={tabs} value={tab} onChange={setTab} />
-      <QueuedWrites />
+      <QueuedWrites record="achievement:" />
       {tab === 'manual' ? (
         <ManualAwardTable />
       ) : (

@@ -1,10 +1,14 @@
 import { CLOSURE_STATUSES, REASON_MAX } from '@pinnie/rules/closures';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField, Grid, Pills, PillsField, Stack, TextField, TimeField, asField } from '../../../components';
+import { Card, DateField, Labeled, Pills, PillsField, TextField, TimeField, asField } from '../../../components';
+import FieldRow from '../../leagues/components/FieldRow';
 import VenuePills from './VenuePills';
 
 const VenuesField = asField(VenuePills);
+
+// Fits a time beside its Clear button.
+const CLEARABLE_TIME_MIN_WIDTH = 170;
 
 const REASON_ICONS = {
   lightning: 'weather-lightning',
@@ -16,7 +20,7 @@ const REASON_ICONS = {
 
 const ClosureFields = ({ form, venueNames }) => {
   const { t } = useTranslation();
-  const [status, reason] = useWatch({ control: form.control, name: ['status', 'reason'] });
+  const { status, reason, fromTime, toTime } = useWatch({ control: form.control });
   const reasonOptions = Object.entries(REASON_ICONS).map(([key, icon]) => ({
     icon,
     label: t(`closures.reasons.${key}`),
@@ -25,9 +29,33 @@ const ClosureFields = ({ form, venueNames }) => {
 
   return (
     <>
-      <Card gap="lg">
+      <Card>
+        <Labeled label={t('closures.commonReasons')}>
+          <Pills
+            label={t('closures.commonReasons')}
+            options={reasonOptions}
+            value={reason}
+            onChange={text => form.setValue('reason', text, { shouldDirty: true, shouldValidate: true })}
+          />
+        </Labeled>
+        <TextField
+          form={form}
+          name="reason"
+          label={t('closures.reason')}
+          limit={REASON_MAX}
+          placeholder={t('closures.reasonPlaceholder')}
+        />
+      </Card>
+      <Card>
+        <VenuesField
+          form={form}
+          name="venues"
+          label={t('common.menu.venues')}
+          names={venueNames}
+          allLabel={t('closures.allVenues')}
+        />
         <DateField form={form} name="date" label={t('closures.date')} />
-        <Grid min={200}>
+        <FieldRow minWidth={fromTime || toTime ? CLEARABLE_TIME_MIN_WIDTH : undefined}>
           <TimeField
             form={form}
             name="fromTime"
@@ -42,16 +70,7 @@ const ClosureFields = ({ form, venueNames }) => {
             placeholder={t('closures.dayEnd')}
             clearable
           />
-        </Grid>
-        <VenuesField
-          form={form}
-          name="venues"
-          label={t('common.menu.venues')}
-          names={venueNames}
-          allLabel={t('closures.allVenues')}
-        />
-      </Card>
-      <Card gap="lg">
+        </FieldRow>
         <PillsField
           form={form}
           name="status"
@@ -59,22 +78,6 @@ const ClosureFields = ({ form, venueNames }) => {
           hint={t(`closures.statusHint.${status}`)}
           options={CLOSURE_STATUSES.map(value => ({ value, label: t(`closures.statusAction.${value}`) }))}
         />
-        <Stack gap="xs">
-          <TextField
-            form={form}
-            name="reason"
-            label={t('closures.reason')}
-            limit={REASON_MAX}
-            placeholder={t('closures.reasonPlaceholder')}
-          />
-          <Pills
-            wrap
-            label={t('closures.commonReasons')}
-            options={reasonOptions}
-            value={reason}
-            onChange={text => form.setValue('reason', text, { shouldDirty: true, shouldValidate: true })}
-          />
-        </Stack>
       </Card>
     </>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, IconDisc, List, ListRow } from '../../../components';
+import { Button, IconDisc, List, ListRow } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { pinnieColors } from '../../../theme/theme';
 import GameStatusBadge from '../../games/components/GameStatusBadge';
@@ -14,15 +14,20 @@ const GameRow = ({ game, isPreview }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const sport = useSports().get(game.sport);
-  const suspensionBadge = game.previousStatus === 'in_progress' && (
-    <Badge tone="attention" label={t('closures.willSuspend')} />
-  );
+  const willBeSuspended = isPreview && game.previousStatus === 'in_progress';
+  const details = [formatSlot(game, format), willBeSuspended && t('closures.willSuspend')];
   return (
     <ListRow
       start={<IconDisc icon={sport.icon} color={pinnieColors[sport.color]} />}
       title={formatMatchup(game)}
-      subtitle={formatSlot(game, format)}
-      end={isPreview ? suspensionBadge : <GameStatusBadge status={game.status} />}
+      subtitle={details.filter(Boolean).join('\n')}
+      end={
+        isPreview ? (
+          willBeSuspended && <GameStatusBadge status="in_progress" />
+        ) : (
+          <GameStatusBadge status={game.status} />
+        )
+      }
       to={isPreview ? undefined : `/games/${game.id}`}
     />
   );

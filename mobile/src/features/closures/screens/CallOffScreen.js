@@ -16,9 +16,9 @@ import {
   useForm,
   useLeaveGuard,
 } from '../../../components';
+import QueuedWrites from '../../../components/QueuedWrites';
 import { useFormat } from '../../../i18n/useFormat';
 import { go } from '../../../navigation';
-import QueuedWrites from '../../console/components/QueuedWrites';
 import { useDateParam } from '../../console/useDateParam';
 import { useVenues } from '../../venues/venuesApi';
 import { useClosureWrites } from '../closuresApi';
@@ -94,7 +94,7 @@ const CallOffScreen = () => {
         <Text variant="strong" aria-live="polite" grow>
           {counts && formatClosureCounts(counts, t)}
         </Text>
-        <SubmitButton form={form} kind="danger" icon="weather-lightning-rainy" label={t('closures.submit')} />
+        <SubmitButton form={form} icon="weather-lightning-rainy" label={t('closures.submit')} />
       </Row>
     </>
   );

@@ -15,6 +15,7 @@ import {
   confirm,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLayout } from '../../../theme/useLayout';
 import { useClosure, useClosureWrites } from '../closuresApi';
 import ClosureFigures from '../components/ClosureFigures';
 import EventList from '../components/EventList';
@@ -23,6 +24,7 @@ import { formatClosureScope } from '../formatClosure';
 
 const UndoButton = ({ closure }) => {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { undoClosure } = useClosureWrites();
   const gameCount = closure.games.filter(isCalledOff).length;
   if (closure.undoneAt) return null;
@@ -38,7 +40,15 @@ const UndoButton = ({ closure }) => {
     });
     if (isConfirmed) await undoClosure(closure.id);
   };
-  return <Button kind="dashed" icon="undo" label={t('closures.undo')} onPress={confirmUndo} />;
+  return (
+    <Button
+      kind="dashed"
+      icon="undo"
+      label={t(isWide ? 'closures.undo' : 'common.undo')}
+      accessibilityLabel={t('closures.undo')}
+      onPress={confirmUndo}
+    />
+  );
 };
 
 const ClosureDetails = ({ closure }) => {
@@ -46,15 +56,11 @@ const ClosureDetails = ({ closure }) => {
   const format = useFormat();
   const postponedCount = closure.games.filter(game => game.status === 'postponed').length;
   const otherGames = closure.games.filter(game => game.status !== 'postponed');
+  const isResolved =
+    closure.status === 'postponed' && !closure.undoneAt && otherGames.length > 0 && postponedCount === 0;
 
   const summary = (
     <>
-      <Banner
-        tone={closure.undoneAt ? 'muted' : 'loss'}
-        icon="weather-lightning-rainy"
-        title={closure.reason}
-        body={formatClosureScope(closure, t, format)}
-      />
       <ClosureFigures counts={closure} />
       {closure.noticeId && (
         <List>
@@ -66,12 +72,26 @@ const ClosureDetails = ({ closure }) => {
           />
         </List>
       )}
-      <UndoButton closure={closure} />
     </>
   );
 
   return (
-    <Columns side={summary} sideWidth={340} sideFirst>
+    <Columns side={summary} sideWidth={340}>
+      <Banner
+        tone={closure.undoneAt ? 'muted' : 'loss'}
+        icon="weather-lightning-rainy"
+        title={closure.reason}
+        body={formatClosureScope(closure, t, format)}
+      />
+      {isResolved && (
+        <Banner
+          tone="win"
+          icon="calendar-check"
+          title={t('closures.resolved')}
+          body={t('closures.makeUps.openTonight')}
+          to="/admin/tonight"
+        />
+      )}
       {postponedCount > 0 && <MakeUpPlanner key={postponedCount} closureId={closure.id} />}
       {otherGames.length + closure.classes.length > 0 && (
         <Section title={t('closures.events')}>
@@ -92,7 +112,11 @@ const ClosureScreen = ({ route }) => {
     <WaitingBadge record={`closure:${id}`} />
   );
   return (
-    <Screen title={t('closures.detailTitle')} badge={badge}>
+    <Screen
+      title={t('closures.detailTitle')}
+      badge={badge}
+      icons={closure.data && <UndoButton closure={closure.data} />}
+    >
       <Loaded read={closure}>{data => <ClosureDetails closure={data} />}</Loaded>
     </Screen>
   );

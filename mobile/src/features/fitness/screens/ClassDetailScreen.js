@@ -13,11 +13,11 @@ import {
   PlayerRow,
   Screen,
   Section,
+  Stack,
   StatTile,
   WaitingBadge,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { useLayout } from '../../../theme/useLayout';
 import { useNow } from '../../../utils/useNow';
 import BookingBadge from '../components/BookingBadge';
 import CancelClassSheet from '../components/CancelClassSheet';
@@ -28,7 +28,6 @@ const SECTION_TITLES = { booked: 'fitness.whoIsBooked', waitlisted: 'fitness.wai
 
 const Attendees = ({ classId }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const attendees = useAttendees(classId);
   const empty = (
     <EmptyState icon="account-outline" title={t('fitness.noAttendees')} body={t('fitness.noAttendeesBody')} />
@@ -36,7 +35,7 @@ const Attendees = ({ classId }) => {
   return (
     <PagedList list={attendees} empty={empty}>
       {items => (
-        <Grid columns={isWide ? 2 : 1} gap="lg">
+        <Stack gap="lg">
           {Object.entries(groupBy(items, 'state')).map(([state, bookings]) => (
             <Section key={state} title={t(SECTION_TITLES[state])}>
               <List>
@@ -51,7 +50,7 @@ const Attendees = ({ classId }) => {
               </List>
             </Section>
           ))}
-        </Grid>
+        </Stack>
       )}
     </PagedList>
   );
@@ -92,7 +91,7 @@ const ClassDetailScreen = ({ route }) => {
   };
 
   return (
-    <Screen title={t('fitness.class')} {...header}>
+    <Screen narrow title={t('fitness.class')} {...header}>
       <Loaded read={read}>
         {({ id, status, statusReason, bookedCount, capacity, waitlistCount }) => (
           <>

@@ -1,11 +1,10 @@
 import { addDays } from '@pinnie/rules/time';
-import { day } from '@pinnie/rules/validation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DatePicker, EmptyState, PagedList, Screen } from '../../../components';
 import QueuedWrites from '../../../components/QueuedWrites';
 import { useFormat } from '../../../i18n/useFormat';
-import { useParam } from '../../../navigation';
+import { useDateParam } from '../../console/useDateParam';
 import ClassTable from '../components/ClassTable';
 import NewClassSheet from '../components/NewClassSheet';
 import { useClasses } from '../fitnessApi';
@@ -13,8 +12,7 @@ import { useClasses } from '../fitnessApi';
 const FitnessEditorScreen = () => {
   const { t } = useTranslation();
   const today = useFormat().today();
-  const [dateParam, setDate] = useParam('date', today);
-  const date = day().isValidSync(dateParam) ? dateParam : today;
+  const [date, setDate] = useDateParam(today);
   const [isCreating, setCreating] = useState(false);
   const classes = useClasses(date);
   const createAction = { icon: 'plus', label: t('fitness.newClass'), onPress: () => setCreating(true) };

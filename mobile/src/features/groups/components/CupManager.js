@@ -4,6 +4,7 @@ import { useDownload } from '../../../api';
 import { Button, Columns, EmptyState, Loaded, PagedList, Section, Text } from '../../../components';
 import QueuedWrites from '../../../components/QueuedWrites';
 import { useParam } from '../../../navigation';
+import ExportButton from '../../console/components/ExportButton';
 import { useAdjustments, useCup } from '../groupsApi';
 import AdjustmentList from './AdjustmentList';
 import AdjustmentSheet from './AdjustmentSheet';
@@ -53,10 +54,7 @@ const CupManager = ({ createAction }) => {
           <Columns side={<EditablePointsTable cup={cup} />}>
             {cup.items.length ? (
               <>
-                <Section
-                  title={t('groups.standings')}
-                  link={{ label: t('common.exportCsv'), onPress: exportStandings }}
-                >
+                <Section title={t('groups.standings')} aside={<ExportButton onPress={exportStandings} />}>
                   <CupStandings cup={cup} />
                 </Section>
                 <Adjustments cup={cup} />

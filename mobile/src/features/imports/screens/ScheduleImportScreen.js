@@ -65,24 +65,29 @@ const ScheduleImportScreen = () => {
 
   return (
     <Screen
+      narrow={!file}
       title={t('imports.title')}
       subtitle={t('imports.subtitle')}
       footer={preview.data?.lines.length > 0 && <ImportFooter importer={importer} onImport={importFile} />}
     >
-      <Columns sideFirst side={side}>
-        {!file && (
+      {file ? (
+        <Columns sideFirst side={side}>
+          {!leagueId && (
+            <EmptyState icon="trophy-outline" title={t('imports.chooseLeague')} body={t('imports.chooseLeagueBody')} />
+          )}
+          {Boolean(leagueId) && <Loaded read={preview}>{() => <ImportPreview importer={importer} />}</Loaded>}
+        </Columns>
+      ) : (
+        <>
+          {side}
           <EmptyState
             icon="file-upload-outline"
             title={t('imports.chooseTitle')}
             body={t('imports.chooseBody', { ...FILE_LIMITS, games: MAX_IMPORTED_GAMES })}
             action={{ label: t('imports.chooseFile'), onPress: chooseFile }}
           />
-        )}
-        {file && !leagueId && (
-          <EmptyState icon="trophy-outline" title={t('imports.chooseLeague')} body={t('imports.chooseLeagueBody')} />
-        )}
-        {file && Boolean(leagueId) && <Loaded read={preview}>{() => <ImportPreview importer={importer} />}</Loaded>}
-      </Columns>
+        </>
+      )}
     </Screen>
   );
 };

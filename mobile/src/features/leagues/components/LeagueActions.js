@@ -17,6 +17,9 @@ const ACTION_ICONS = {
 
 const openFirstCopy = ({ copies }) => copies.length > 0 && go(`/admin/leagues/${copies[0].id}`);
 
+const getSchedulePath = ({ id, status }) =>
+  status === 'open' ? `/admin/schedule?leagueId=${id}` : `/admin/schedule?view=published&league=${id}`;
+
 const LeagueActions = ({ league }) => {
   const { t } = useTranslation();
   const { actions, runAction } = useLeagueActions(league);
@@ -34,12 +37,12 @@ const LeagueActions = ({ league }) => {
       {league.status === 'draft' && (
         <Button label={t('leagues.actions.open.label')} onPress={() => runAction('open')} />
       )}
-      {['open', 'active'].includes(league.status) && (
+      {['open', 'active', 'playoffs'].includes(league.status) && (
         <Button
           kind="secondary"
           icon="calendar-month"
           label={t('leagues.tabs.schedule')}
-          to={`/admin/schedule?leagueId=${league.id}`}
+          to={getSchedulePath(league)}
         />
       )}
       <IconButton filled icon="dots-horizontal" label={t('leagues.moreActions')} onPress={() => setSheet('menu')} />

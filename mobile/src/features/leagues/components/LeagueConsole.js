@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, Tabs, WaitingBadge } from '../../../components';
 import { go } from '../../../navigation';
+import SetupBanner from '../../tonight/components/SetupBanner';
 import { describeSize } from '../descriptions';
 import LeagueActions from './LeagueActions';
 import LeagueStatusBadge from './LeagueStatusBadge';
@@ -28,6 +29,7 @@ const LeagueConsole = ({ read, tab, footer, children }) => {
 
   return (
     <Screen title={t('leagues.league')} footer={footer} {...header}>
+      {league?.status === 'open' && <SetupBanner screenStepKey="registration" />}
       {league && <Tabs options={tabOptions} value={tab} onChange={openTab} />}
       <Loaded read={read}>{children}</Loaded>
     </Screen>

@@ -9,7 +9,9 @@ import { useSports } from '../../sports/sportsApi';
 import { describePlayingDates, describeSize } from '../descriptions';
 import LeagueStatusBadge from './LeagueStatusBadge';
 
-const getEditorPath = league => `/admin/leagues/${league.id}`;
+const TAB_PATH_BY_STATUS = { open: '/registration', playoffs: '/playoffs' };
+
+const getEditorPath = league => `/admin/leagues/${league.id}${TAB_PATH_BY_STATUS[league.status] ?? ''}`;
 
 const SportDisc = ({ league }) => {
   const sport = useSports().get(league.sport);

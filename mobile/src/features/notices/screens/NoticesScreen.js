@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, PagedList, Pills, Screen } from '../../../components';
+import QueuedWrites from '../../../components/QueuedWrites';
 import { useParam } from '../../../navigation';
-import QueuedWrites from '../../console/components/QueuedWrites';
 import NoticeTable from '../components/NoticeTable';
 import { useNotices } from '../staffNoticesApi';
 

@@ -2,22 +2,11 @@ import { PLAYER_FILTERS, PLAYER_SORTS } from '@pinnie/rules/players';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDownload } from '../../../api';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  PagedList,
-  Pills,
-  Row,
-  Screen,
-  SearchField,
-  Select,
-  Skeleton,
-  Stack,
-} from '../../../components';
+import { EmptyState, PagedList, Pills, Row, Screen, SearchField, Select, Skeleton, Stack } from '../../../components';
 import { useParam } from '../../../navigation';
 import { sizes } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
+import HeaderButton from '../../console/components/HeaderButton';
 import { useSports } from '../../sports/sportsApi';
 import PlayerTable from '../components/PlayerTable';
 import { usePlayers } from '../playersApi';
@@ -63,11 +52,7 @@ const PlayerDirectoryScreen = () => {
   const Toolbar = isWide ? Row : Stack;
 
   return (
-    <Screen
-      large
-      title={t('common.menu.players')}
-      icons={isWide ? <Button kind="secondary" {...exportProps} /> : <IconButton filled {...exportProps} />}
-    >
+    <Screen title={t('common.menu.players')} icons={<HeaderButton {...exportProps} />}>
       <Stack gap="sm">
         <Toolbar gap="sm">
           <Stack grow={isWide}>

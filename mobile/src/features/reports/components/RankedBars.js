@@ -4,12 +4,10 @@ import { useFormat } from '../../../i18n/useFormat';
 import { colors } from '../../../theme/theme';
 import { formatField } from '../reportFields';
 
-const MAX_BARS = 10;
-
 /** Horizontal bars for the largest values of `field` in `rows`. */
-const RankedBars = ({ rows, field }) => {
+const RankedBars = ({ rows, field, maxBarCount }) => {
   const format = useFormat();
-  const ranked = orderBy(rows, row => row[field] ?? 0, 'desc').slice(0, MAX_BARS);
+  const ranked = orderBy(rows, row => row[field] ?? 0, 'desc').slice(0, maxBarCount);
   const maxValue = ranked[0]?.[field];
   return ranked.map(row => (
     <Stack key={row.key ?? row.name} gap="xs">
@@ -21,7 +19,7 @@ const RankedBars = ({ rows, field }) => {
       </Row>
       <ProgressBar
         label={row.name}
-        share={row[field] / maxValue}
+        share={maxValue ? row[field] / maxValue : 0}
         color={row[field] === maxValue ? colors.accent : colors.muted}
         trackColor={colors.raised}
         height={8}

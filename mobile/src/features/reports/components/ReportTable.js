@@ -1,48 +1,64 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Grid, List, Stack, Table, Text } from '../../../components';
+import { Icon, List, ListRow, Row, Stack, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { space } from '../../../theme/theme';
+import { sizes, space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { TABLE_FIELDS, formatField } from '../reportFields';
 
 const getRowKey = row => row.key ?? row.name;
 
-const FigureRow = ({ row, fields, isSelected }) => {
+const ExpandableRow = ({ row, fields, summaryField, isSelected }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const [isExpanded, setExpanded] = useState(false);
   return (
-    <Stack gap="sm" style={styles.figureRow}>
-      <Text variant="lead" tone={isSelected ? 'accent' : 'text'}>
-        {row.name}
-      </Text>
-      <Grid columns={fields.length / 2} gap="sm">
-        {fields.map(field => (
-          <Stack key={field} gap="none">
-            <Text variant="strong">{formatField(row, field, format)}</Text>
-            <Text variant="caption" tone="muted">
-              {t(`reports.fields.${field}`)}
-            </Text>
-          </Stack>
-        ))}
-      </Grid>
-    </Stack>
+    <>
+      <ListRow
+        title={row.name}
+        subtitle={`${t(`reports.fields.${summaryField}`)}: ${formatField(row, summaryField, format)}`}
+        highlight={isSelected}
+        aria-expanded={isExpanded}
+        end={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" />}
+        onPress={() => setExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Stack gap="sm" style={styles.details}>
+          {fields.map(field => (
+            <Row key={field} spread>
+              <Text tone="muted">{t(`reports.fields.${field}`)}</Text>
+              <Text variant="strong">{formatField(row, field, format)}</Text>
+            </Row>
+          ))}
+        </Stack>
+      )}
+    </>
   );
 };
 
-/** A sortable table on a desktop and a list on a phone. `selectedKey` highlights the row that a filter selects. */
-const ReportTable = ({ table, rows, selectedKey }) => {
+/**
+ * A sortable table. On a phone, each row shows `summaryField` and expands to all fields.
+ * `selectedKey` highlights the row that a filter selects.
+ */
+const ReportTable = ({ table, rows, summaryField, selectedKey }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { width } = useLayout();
   const fields = TABLE_FIELDS[table];
   const isSelected = row => getRowKey(row) === selectedKey;
 
-  if (!isWide) {
+  if (width < sizes.narrow) {
     return (
       <List>
         {rows.map(row => (
-          <FigureRow key={getRowKey(row)} row={row} fields={fields} isSelected={isSelected(row)} />
+          <ExpandableRow
+            key={getRowKey(row)}
+            row={row}
+            fields={fields}
+            summaryField={summaryField}
+            isSelected={isSelected(row)}
+          />
         ))}
       </List>
     );
@@ -63,6 +79,6 @@ const ReportTable = ({ table, rows, selectedKey }) => {
   );
 };
 
-const styles = StyleSheet.create({ figureRow: { padding: space.md } });
+const styles = StyleSheet.create({ details: { padding: space.lg, paddingTop: space.sm } });
 
 export default ReportTable;

@@ -3,7 +3,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useLayout } from '../../../theme/useLayout';
 import { formatField } from '../reportFields';
 
-const MAX_BARS = { wide: 12, narrow: 4 };
+const MAX_BARS = { wide: 7, narrow: 4 };
 
 const SeasonChart = ({ seasons, field }) => {
   const format = useFormat();
@@ -13,7 +13,7 @@ const SeasonChart = ({ seasons, field }) => {
     value: season[field] ?? 0,
     text: formatField(season, field, format),
   }));
-  return <BarChart bars={bars} height={isWide ? 170 : 120} />;
+  return <BarChart bars={bars} height={isWide ? 200 : 120} />;
 };
 
 export default SeasonChart;

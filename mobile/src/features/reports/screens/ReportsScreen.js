@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../../api';
-import { EmptyState, IconButton, Loaded, Screen, Select } from '../../../components';
+import { EmptyState, Loaded, Screen, Select } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
 import { printDocument } from '../../../services/print';
 import { useLayout } from '../../../theme/useLayout';
+import HeaderButton from '../../console/components/HeaderButton';
+import ReportCharts from '../components/ReportCharts';
 import ReportFigures from '../components/ReportFigures';
 import ReportSections from '../components/ReportSections';
-import { buildPrintout } from '../reportFields';
+import { FIGURE_FIELDS, buildPrintout } from '../reportFields';
 import { useReport } from '../reportsApi';
 
 const FilterSelect = ({ label, allLabel, options, value = '', onChange }) => {
@@ -23,9 +25,12 @@ const FilterSelect = ({ label, allLabel, options, value = '', onChange }) => {
 const ReportsScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isWide } = useLayout();
   const { school } = useMe();
   const [season, setSeason] = useParam('season');
   const [sport, setSport] = useParam('sport');
+  const [chartParam, setChartField] = useParam('chart');
+  const chartField = FIGURE_FIELDS.includes(chartParam) ? chartParam : FIGURE_FIELDS[0];
   const filters = { season, sport };
   const report = useReport(filters);
   const { seasonOptions = [], sportOptions = [] } = report.data ?? {};
@@ -37,7 +42,10 @@ const ReportsScreen = () => {
       buildPrintout(report.data, { heading: t('reports.printTitle', { school: school.name }), note }, t, format),
     );
   };
-  const filterSelects = (
+  const printButton = (
+    <HeaderButton icon="printer-outline" label={t('common.print')} disabled={report.isFetching} onPress={printReport} />
+  );
+  const actions = (
     <>
       <FilterSelect
         label={t('reports.names.seasons')}
@@ -53,6 +61,7 @@ const ReportsScreen = () => {
         value={sport}
         onChange={setSport}
       />
+      {isWide && printButton}
     </>
   );
   const hasSeasons = seasonOptions.length > 0;
@@ -61,24 +70,16 @@ const ReportsScreen = () => {
     <Screen
       title={t('common.menu.reports')}
       subtitle={t('reports.subtitle')}
-      actions={hasSeasons && filterSelects}
-      icons={
-        hasSeasons && (
-          <IconButton
-            icon="printer-outline"
-            label={t('common.print')}
-            disabled={report.isFetching}
-            onPress={printReport}
-          />
-        )
-      }
+      actions={hasSeasons && actions}
+      icons={hasSeasons && !isWide && printButton}
     >
       <Loaded read={report}>
         {data =>
           hasSeasons ? (
             <>
-              <ReportFigures report={data} season={season} />
-              <ReportSections report={data} filters={filters} />
+              <ReportFigures report={data} season={season} selectedField={chartField} onSelect={setChartField} />
+              <ReportCharts report={data} field={chartField} />
+              <ReportSections report={data} filters={filters} field={chartField} />
             </>
           ) : (
             <EmptyState

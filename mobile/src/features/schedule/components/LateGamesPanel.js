@@ -15,7 +15,7 @@ const LateGamesPanel = ({ histogram }) => {
       {Object.entries(histogram).map(([lateCount, teamCount]) => (
         <Row key={lateCount}>
           <Text tone="muted" style={styles.label}>
-            {lateCount === '0' ? t('schedule.lateNone') : lateCount}
+            {lateCount === '0' ? t('schedule.lateNone') : t('schedule.gameCount', { count: Number(lateCount) })}
           </Text>
           <View style={[styles.bar, { width: `${(LONGEST_BAR_PERCENT * teamCount) / largestCount}%` }]} />
           <Text variant="caption">{t('schedule.teamCount', { count: teamCount })}</Text>
@@ -29,7 +29,7 @@ const LateGamesPanel = ({ histogram }) => {
 };
 
 const styles = StyleSheet.create({
-  label: { minWidth: 52 },
+  label: { minWidth: 68 },
   bar: { flexShrink: 1, minWidth: 6, height: 14, borderRadius: space.xs, backgroundColor: colors.accent },
 });
 

@@ -1,6 +1,7 @@
 import { dayOf } from '@pinnie/rules/time';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
+import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Grid, Row, Section, Text } from '../../../components';
@@ -42,7 +43,7 @@ const PublishedDays = ({ games }) => {
   return Object.entries(groupBy(games, game => dayOf(game.startsAt, format.zone))).map(([date, dayGames]) => (
     <Section
       key={date}
-      title={format.longDate(date)}
+      title={upperFirst(format.longDate(date))}
       aside={<Text tone="muted">{t('schedule.gameCount', { count: dayGames.length })}</Text>}
     >
       <Grid min={250} gap="sm">

@@ -1,9 +1,8 @@
 import { addDays, dayBounds, weekStartOf } from '@pinnie/rules/time';
 import { day } from '@pinnie/rules/validation';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, EmptyState, PagedList, Screen, Select, Stack, WaitingBadge } from '../../../components';
+import { Banner, Button, PagedList, Screen, Select, Stack, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
 import { sizes } from '../../../theme/theme';
@@ -12,6 +11,7 @@ import { useGames } from '../../games/gamesApi';
 import ScheduleExport from '../../imports/components/ScheduleExport';
 import { getLeagueLabel } from '../labels';
 import { DRAFT_RECORD, useUnfinishedLeagues } from '../scheduleApi';
+import EmptyWeek from './EmptyWeek';
 import PublishedDays from './PublishedDays';
 import WeekStepper from './WeekStepper';
 
@@ -21,15 +21,16 @@ const PublishedView = ({ onPlan, onAddGame, onOpenDraft }) => {
   const format = useFormat();
   const { isWide } = useLayout();
   const [weekParam, setWeek] = useParam('week');
-  const [leagueId, setLeagueId] = useState(null);
+  const [leagueId, setLeagueId] = useParam('league', null);
   const leagues = useUnfinishedLeagues().items;
 
   const weekStart = weekStartOf(day().required().isValidSync(weekParam) ? weekParam : format.today());
   const weekEnd = addDays(weekStart, 6);
+  const weekEndsAt = dayBounds(weekEnd, format.zone).to.toISOString();
   const games = useGames({
     leagueId,
     from: dayBounds(weekStart, format.zone).from.toISOString(),
-    to: dayBounds(weekEnd, format.zone).to.toISOString(),
+    to: weekEndsAt,
     limit: 200,
   });
   const leagueOptions = leagues.map(league => ({ value: league.id, label: getLeagueLabel(league, leagues) }));
@@ -80,14 +81,7 @@ const PublishedView = ({ onPlan, onAddGame, onOpenDraft }) => {
       </Stack>
       <PagedList
         list={games}
-        empty={
-          <EmptyState
-            icon="calendar-month"
-            title={t('schedule.emptyWeek')}
-            body={t('schedule.emptyWeekBody')}
-            action={{ kind: 'secondary', label: t('schedule.plan'), onPress: onPlan }}
-          />
-        }
+        empty={<EmptyWeek leagueId={leagueId} weekEndsAt={weekEndsAt} onChangeWeek={setWeek} onPlan={onPlan} />}
       >
         {items => <PublishedDays games={items} />}
       </PagedList>

@@ -16,26 +16,32 @@ import {
 import DivisionsField from './DivisionsField';
 import VenuesField from './VenuesField';
 
-function getInitialSettings({ leagues, leagueId, draft }, today) {
+function getInitialSettings({ leagues, leagueId, draft, venueNames }, today) {
   if (draft && !leagueId)
     return {
       ...draft.settings,
       divisionIds: intersection(draft.settings.divisionIds, leagues.flatMap(listDivisionIds)),
     };
-  return createInitialSettings(
+  const settings = createInitialSettings(
     leagues.filter(league => league.id === leagueId || leagues.length === 1),
     today,
   );
+  return venueNames.length === 1 ? { ...settings, venues: venueNames } : settings;
 }
 
-const SetupForm = ({ leagues, leagueId, draft, onClose }) => {
+const SetupForm = ({ leagues, leagueId, draft, venueNames, onGenerated, onClose }) => {
   const { t } = useTranslation();
   const today = useFormat().today();
   const { generateDraft } = useDraftWrites(draft);
-  const form = useForm(draftSettingsSchema, getInitialSettings({ leagues, leagueId, draft }, today), async settings => {
-    await generateDraft(normalizeSettings(settings, selectLeagues(leagues, settings.divisionIds)));
-    onClose();
-  });
+  const form = useForm(
+    draftSettingsSchema,
+    getInitialSettings({ leagues, leagueId, draft, venueNames }, today),
+    async settings => {
+      await generateDraft(normalizeSettings(settings, selectLeagues(leagues, settings.divisionIds)));
+      onGenerated();
+      onClose();
+    },
+  );
   const { dirtyFields } = useFormState({ control: form.control });
   const chosenLeagues = selectLeagues(leagues, useWatch({ control: form.control, name: 'divisionIds' }));
 

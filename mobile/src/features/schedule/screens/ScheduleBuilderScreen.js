@@ -14,7 +14,7 @@ const ScheduleBuilderScreen = () => {
   const { read, draft, context } = useDraft();
   const [leagueId, setLeagueId] = useParam('leagueId');
   const [openSheet, setOpenSheet] = useState(null);
-  const [hiddenDraftId, setHiddenDraftId] = useState(null);
+  const [view, setView] = useParam('view');
   const closeSheet = () => {
     setOpenSheet(null);
     setLeagueId(null);
@@ -35,7 +35,7 @@ const ScheduleBuilderScreen = () => {
 
   function renderView() {
     if (!draft) return <PublishedView {...actions} />;
-    if (draft.id === hiddenDraftId) return <PublishedView onOpenDraft={() => setHiddenDraftId(null)} {...actions} />;
+    if (view === 'published') return <PublishedView onOpenDraft={() => setView(null)} {...actions} />;
     if (draft.status !== 'ready') return <GeneratingView draft={draft} />;
     return (
       <DraftView
@@ -43,7 +43,7 @@ const ScheduleBuilderScreen = () => {
         draft={draft}
         context={context}
         onFinish={closeSheet}
-        onShowPublished={() => setHiddenDraftId(draft.id)}
+        onShowPublished={() => setView('published')}
         {...actions}
       />
     );
@@ -53,7 +53,7 @@ const ScheduleBuilderScreen = () => {
     <>
       {renderView()}
       {(openSheet === 'setup' || Boolean(requestedLeagueId)) && (
-        <SetupSheet draft={draft} leagueId={requestedLeagueId} onClose={closeSheet} />
+        <SetupSheet draft={draft} leagueId={requestedLeagueId} onGenerated={() => setView(null)} onClose={closeSheet} />
       )}
       {openSheet === 'addGame' && <AddGameSheet onClose={closeSheet} />}
     </>

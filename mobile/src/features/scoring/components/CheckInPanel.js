@@ -32,10 +32,13 @@ const CheckInRow = ({ player, team, onToggle }) => {
       title={player.displayName}
       subtitle={formatIssues(t, player) || (player.isCaptain && t('scoring.captain'))}
       end={
-        <Badge
-          tone={player.isCleared ? 'win' : 'loss'}
-          label={t(player.isCleared ? 'scoring.cleared' : 'scoring.notCleared')}
-        />
+        player.isCleared ? (
+          <Text variant="caption" tone="win">
+            {t('scoring.cleared')}
+          </Text>
+        ) : (
+          <Badge tone="loss" label={t('scoring.notCleared')} />
+        )
       }
     />
   );

@@ -1,9 +1,11 @@
 import { SIDES, resultFor } from '@pinnie/rules/games';
+import { isScoreMissing } from '@pinnie/rules/tonight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, IconButton, Pinnie, Row, Stack, Text, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { space } from '../../../theme/theme';
+import { useNow } from '../../../utils/useNow';
 import GameStatusBadge, { STATUS_TONES } from '../../games/components/GameStatusBadge';
 import { formatMatchup, getTeamName, getVenueName } from '../../games/gameText';
 import { getGameRecord } from '../../games/gameWrites';
@@ -25,10 +27,12 @@ const TeamLabel = ({ game, side, isReversed }) => (
 
 const StatusBadges = ({ game, isDirty }) => {
   const { t } = useTranslation();
+  const isOverdue = isScoreMissing(game, useNow());
   if (isDirty) return <Badge tone="attention" label={t('scoring.grid.unsaved')} />;
   return (
     <>
-      <GameStatusBadge status={game.status} />
+      {isOverdue && <Badge tone="attention" label={t('tonight.board.needsScore')} />}
+      {!isOverdue && game.status !== 'scheduled' && <GameStatusBadge status={game.status} />}
       <WaitingBadge record={getGameRecord(game.id)} />
     </>
   );
@@ -90,10 +94,11 @@ export const ResultCardLayout = ({ game, showsDate, errorMessage, renderCell, on
   const action = getRowAction(t, game, onSave);
   const startTime = showsDate ? format.when(game.startsAt) : format.time(game.startsAt);
   return (
-    <Card stripe={STATUS_TONES[game.status]} gap="sm">
-      <Row>
+    <Card stripe={STATUS_TONES[game.status]} gap="xs" style={styles.card}>
+      <Row style={styles.cardHeader}>
         <Text variant="caption" tone="muted" lines={2} grow>
-          {`${startTime} · ${getVenueName(game)} · ${game.leagueName}`}
+          <Text variant="label">{startTime}</Text>
+          {` · ${getVenueName(game)} · ${game.leagueName}`}
         </Text>
         <StatusBadges game={game} isDirty={Boolean(onSave)} />
       </Row>
@@ -106,8 +111,9 @@ export const ResultCardLayout = ({ game, showsDate, errorMessage, renderCell, on
       <RowError message={errorMessage} />
       <Button
         {...action}
-        kind={onSave ? 'primary' : 'secondary'}
+        kind={onSave ? 'primary' : 'quiet'}
         accessibilityLabel={`${action.label}: ${formatMatchup(game)}`}
+        style={onSave ? styles.saveButton : styles.linkButton}
       />
     </Card>
   );
@@ -115,6 +121,10 @@ export const ResultCardLayout = ({ game, showsDate, errorMessage, renderCell, on
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  card: { paddingTop: space.md, paddingBottom: space.xs },
+  cardHeader: { minHeight: space.xxl },
+  saveButton: { marginTop: space.xs, marginBottom: space.md },
+  linkButton: { alignSelf: 'flex-start', marginTop: -space.xs, marginLeft: -space.md },
   slot: { width: '19%' },
   reversed: { flexDirection: 'row-reverse' },
 });

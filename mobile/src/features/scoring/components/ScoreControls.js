@@ -1,24 +1,53 @@
+import { SIDES } from '@pinnie/rules/games';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Text } from '../../../components';
+import { useLayout } from '../../../theme/useLayout';
+import { listTeamPlayers } from '../scoresheetWrites';
 import Keypad from './Keypad';
 
-const CheckInControls = ({ scoresheet, onForfeit, onStart }) => {
+const CheckInControls = ({ scoresheet, selectedSide, onSelectSide, onForfeit, onStart }) => {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const isScheduled = scoresheet.status === 'scheduled';
+  const otherSide = SIDES.find(side => side !== selectedSide);
+  const hasCheckIns = side => listTeamPlayers(scoresheet, side).some(player => player.checkedIn);
+  // A phone shows one roster at a time, so the second team is easy to skip.
+  const isOtherTeamNext = !isWide && isScheduled && hasCheckIns(selectedSide) && !hasCheckIns(otherSide);
   return (
-    <Row>
-      {isScheduled && <Button kind="secondary" label={t('games.actions.forfeit')} onPress={onForfeit} />}
-      <Button grow label={t(isScheduled ? 'scoring.startScoring' : 'scoring.backToScoring')} onPress={onStart} />
-    </Row>
+    <>
+      {isOtherTeamNext && (
+        <Button
+          label={t('scoring.checkInTeam', { team: scoresheet[otherSide].name })}
+          onPress={() => onSelectSide(otherSide)}
+        />
+      )}
+      <Row>
+        {isScheduled && <Button kind="secondary" label={t('games.actions.forfeit')} onPress={onForfeit} />}
+        <Button
+          grow
+          kind={isOtherTeamNext ? 'secondary' : 'primary'}
+          label={t(isScheduled ? 'scoring.startScoring' : 'scoring.backToScoring')}
+          onPress={onStart}
+        />
+      </Row>
+    </>
   );
 };
 
 /** The controls for `tab`. They are docked at the bottom on a phone, and in the side column on a desktop. */
-const ScoreControls = ({ editor, selection, tab, onChangeTab, onForfeit, onFinish }) => {
+const ScoreControls = ({ editor, selection, tab, onChangeTab, onSelectSide, onForfeit, onFinish }) => {
   const { t } = useTranslation();
   const { scoresheet } = editor;
   if (tab === 'checkIn')
-    return <CheckInControls scoresheet={scoresheet} onForfeit={onForfeit} onStart={() => onChangeTab('scoring')} />;
+    return (
+      <CheckInControls
+        scoresheet={scoresheet}
+        selectedSide={selection.side}
+        onSelectSide={onSelectSide}
+        onForfeit={onForfeit}
+        onStart={() => onChangeTab('scoring')}
+      />
+    );
 
   const player = selection.userId && scoresheet.players.find(({ userId }) => userId === selection.userId);
   const team = scoresheet[selection.side].name;

@@ -1,10 +1,11 @@
-import { SIDES, isCalledOff } from '@pinnie/rules/games';
+import { SIDES, isCalledOff, isFinished } from '@pinnie/rules/games';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Columns, IconButton, Row, Screen, Stack, Tabs, WaitingBadge } from '../../../components';
+import { Banner, Button, Card, Columns, Row, Screen, Stack, Tabs, WaitingBadge } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
 import { useLayout } from '../../../theme/useLayout';
+import HeaderButton from '../../console/components/HeaderButton';
 import ForfeitSheet from '../../games/components/ForfeitSheet';
 import GameFacts from '../../games/components/GameFacts';
 import GameStatusBadge from '../../games/components/GameStatusBadge';
@@ -15,6 +16,7 @@ import { listStatLines } from '../scoresheetWrites';
 import { usePrintScoresheets } from '../usePrintScoresheets';
 import { useScoreEditor } from '../useScoreEditor';
 import CheckInPanel from './CheckInPanel';
+import NextGameBanner from './NextGameBanner';
 import ScoreControls from './ScoreControls';
 import ScoreHistory from './ScoreHistory';
 import ScoringPanel from './ScoringPanel';
@@ -36,6 +38,7 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
   const [selection, setSelection] = useState({ side: 'home', userId: null });
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const selectSide = side => setSelection({ side, userId: null });
 
   const tab = TABS.includes(tabParam) ? tabParam : defaultTab;
   const TeamPanel = TEAM_PANELS[tab];
@@ -48,6 +51,7 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
       selection={selection}
       tab={tab}
       onChangeTab={setTab}
+      onSelectSide={selectSide}
       onForfeit={() => setOpenSheet('forfeit')}
       onFinish={() => setOpenSheet('result')}
     />
@@ -59,24 +63,23 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
     </>
   );
   const headerIcons = (
-    <>
+    <Row>
       <Stack gap="xs" align="flex-end">
         <GameStatusBadge status={scoresheet.status} />
         <WaitingBadge record={getGameRecord(scoresheet.id)} />
       </Stack>
-      <IconButton
-        icon="printer"
-        tone="muted"
+      <HeaderButton
+        icon="printer-outline"
         label={t('scoring.printOne')}
         onPress={() => printScoresheets([scoresheet])}
       />
-    </>
+    </Row>
   );
 
   return (
     <Screen
       title={t('common.menu.scores')}
-      subtitle={`${getVenueName(scoresheet)} · ${format.time(scoresheet.startsAt)}`}
+      subtitle={`${getVenueName(scoresheet)} · ${format.when(scoresheet.startsAt)}`}
       icons={headerIcons}
       footer={!isWide && tab !== 'history' && controls}
     >
@@ -87,12 +90,9 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
           to={`/games/${scoresheet.id}`}
         />
       )}
+      {isFinished(scoresheet) && !editor.hasCorrection && <NextGameBanner finishedGame={scoresheet} />}
       <Columns side={isWide && sideColumn}>
-        <TeamScores
-          scoresheet={scoresheet}
-          selectedSide={selection.side}
-          onSelect={side => setSelection({ side, userId: null })}
-        />
+        <TeamScores scoresheet={scoresheet} selectedSide={selection.side} onSelect={selectSide} />
         <Tabs
           options={TABS.map(value => ({ value, label: t(`scoring.tabs.${value}`) }))}
           value={tab}

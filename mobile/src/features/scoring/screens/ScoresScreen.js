@@ -1,50 +1,30 @@
 import { isCalledOff } from '@pinnie/rules/games';
 import { addDays } from '@pinnie/rules/time';
-import { day } from '@pinnie/rules/validation';
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
+import upperFirst from 'lodash/upperFirst';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useIsAdmin, useRequest } from '../../../api';
-import { Button, DatePicker, EmptyState, IconButton, PagedList, Row, Screen, Stack, Tabs } from '../../../components';
+import { EmptyState, PagedList, Screen, Tabs } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { useParam } from '../../../navigation';
-import { useLayout } from '../../../theme/useLayout';
+import DayPicker from '../../console/components/DayPicker';
+import HeaderButton from '../../console/components/HeaderButton';
+import { useDateParam } from '../../console/useDateParam';
 import ResultGrid from '../components/ResultGrid';
 import { fetchScoresheets, useGamesMissingScores, useGamesOnDate } from '../scoringApi';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { usePrintScoresheets } from '../usePrintScoresheets';
 
-const dateSchema = day().required();
 const isPrintable = game => Boolean(game.home && game.away) && !isCalledOff(game);
 
 const PrintButton = ({ date }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const request = useRequest();
   const printScoresheets = usePrintScoresheets();
   const printDate = async () => printScoresheets((await fetchScoresheets(request, date)).filter(isPrintable));
-  const props = { icon: 'printer', label: t('scoring.printAll'), onPress: printDate };
-  return isWide ? <Button kind="secondary" {...props} /> : <IconButton filled {...props} />;
-};
-
-const DateSelector = ({ date, onChange }) => {
-  const { t } = useTranslation();
-  return (
-    <Row style={styles.dateSelector}>
-      <IconButton
-        filled
-        icon="chevron-left"
-        label={t('scoring.previousDay')}
-        onPress={() => onChange(addDays(date, -1))}
-      />
-      <Stack grow>
-        <DatePicker label={t('scoring.date')} value={date} onChange={onChange} />
-      </Stack>
-      <IconButton filled icon="chevron-right" label={t('scoring.nextDay')} onPress={() => onChange(addDays(date, 1))} />
-    </Row>
-  );
+  return <HeaderButton icon="printer-outline" label={t('scoring.printAll')} onPress={printDate} />;
 };
 
 const ScoresScreen = () => {
@@ -52,8 +32,7 @@ const ScoresScreen = () => {
   const format = useFormat();
   const isAdmin = useIsAdmin();
   const [tab, setTab] = useParam('tab');
-  const [dateParam, setDate] = useParam('date');
-  const date = dateSchema.isValidSync(dateParam) ? dateParam : format.today();
+  const [date, setDate] = useDateParam(format.today());
   const showsMissing = tab === 'missing';
   const gamesOnDate = useGamesOnDate(date);
   const missingGames = useGamesMissingScores();
@@ -87,13 +66,13 @@ const ScoresScreen = () => {
 
   return (
     <Screen
-      large
+      large={!isAdmin}
       title={t('common.menu.scores')}
-      subtitle={showsMissing ? t('scoring.missingSubtitle') : format.longDate(date)}
+      subtitle={showsMissing ? t('scoring.missingSubtitle') : upperFirst(format.longDate(date))}
       icons={!showsMissing && gamesOnDate.items.some(isPrintable) && <PrintButton date={date} />}
     >
       <Tabs options={tabs} value={showsMissing ? 'missing' : 'date'} onChange={setTab} />
-      {!showsMissing && <DateSelector date={date} onChange={setDate} />}
+      {!showsMissing && <DayPicker date={date} onChange={setDate} />}
       <PagedList list={showsMissing ? missingGames : gamesOnDate} empty={emptyState}>
         {games => (
           <ResultGrid storedGames={games} showsDate={showsMissing} inputByGame={inputByGame} onInput={setInput} />
@@ -102,7 +81,5 @@ const ScoresScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ dateSelector: { maxWidth: 400 } });
 
 export default ScoresScreen;

@@ -106,7 +106,6 @@ const StaffScreen = () => {
 
   return (
     <Screen
-      large
       title={t('common.menu.staff')}
       actions={
         <Button icon="account-plus" label={t('staff.add')} disabled={!read.data} onPress={() => setSearching(true)} />

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Grid, Row, Stack, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { colors, radius } from '../../../theme/theme';
+import { colors, radius, tint } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { useNow } from '../../../utils/useNow';
-import BoardTile, { TILE_MIN_HEIGHT } from './BoardTile';
+import { useVenues } from '../../venues/venuesApi';
+import { markOffHours } from '../markOffHours';
+import BoardTile from './BoardTile';
 
 const DEFAULT_COLUMN_COUNT = 4;
 const HOUR_COLUMN_WIDTH = 48;
@@ -33,7 +35,7 @@ const BoardCell = ({ cell, now }) => {
         <BoardTile key={event.id} event={event} now={now} />
       ))}
       {cell.events.length === 0 && cell.venueKey !== null && (
-        <View style={styles.emptyCell}>
+        <View style={[styles.emptyCell, cell.state === 'offHours' && styles.offHoursCell]}>
           <Text variant="caption" tone={cell.state === 'closed' ? 'loss' : 'muted'}>
             {t(`tonight.board.${cell.state}`)}
           </Text>
@@ -103,11 +105,12 @@ const Board = ({ board }) => {
   const { zone } = useFormat();
   const { isWide } = useLayout();
   const now = useNow();
+  const venues = useVenues().data?.items;
   const layout = useMemo(() => {
     const events = [...board.games, ...board.classes.map(fitnessClass => ({ ...fitnessClass, isClass: true }))];
     const closureWindows = board.closures.map(closure => getClosureWindow(closure, zone));
-    return buildBoard(events, zone, closureWindows);
-  }, [board, zone]);
+    return markOffHours(buildBoard(events, zone, closureWindows), venues ?? [], zone);
+  }, [board, venues, zone]);
 
   if (!layout.rows.length) {
     const action = { label: t('tonight.board.openSchedule'), kind: 'secondary', to: '/admin/schedule' };
@@ -127,7 +130,6 @@ const styles = StyleSheet.create({
   hourColumn: { width: HOUR_COLUMN_WIDTH, flexShrink: 0 },
   emptyCell: {
     flexGrow: 1,
-    minHeight: TILE_MIN_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
@@ -135,6 +137,7 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
     borderRadius: radius.card,
   },
+  offHoursCell: { borderWidth: 0, backgroundColor: tint(colors.text, 0.025) },
 });
 
 export default Board;

@@ -10,8 +10,6 @@ import GameStatusBadge, { STATUS_TONES } from '../../games/components/GameStatus
 import { getTeamName, getVenueName } from '../../games/gameText';
 import { useSports } from '../../sports/sportsApi';
 
-export const TILE_MIN_HEIGHT = 100;
-
 function getWarning(game, now) {
   if (isScoreMissing(game, now)) return 'needsScore';
   return game.isShort ? 'short' : null;
@@ -41,7 +39,7 @@ const TeamLine = ({ game, side }) => {
   const tone = result === 'win' ? 'accent' : defaultTone;
   return (
     <Row>
-      <Text variant="strong" tone={tone} lines={1} grow>
+      <Text variant="strong" tone={tone} lines={2} grow>
         {getTeamName(game, side)}
       </Text>
       <Text variant="strong" tone={tone}>
@@ -94,7 +92,7 @@ const ClassTile = ({ event, showVenue }) => {
 const BoardTile = props => (props.event.isClass ? <ClassTile {...props} /> : <GameTile {...props} />);
 
 const styles = StyleSheet.create({
-  tile: { minHeight: TILE_MIN_HEIGHT, paddingVertical: space.md, paddingHorizontal: space.md - 2 },
+  tile: { paddingVertical: space.md, paddingHorizontal: space.md - 2 },
   header: { minHeight: 20 },
 });
 

@@ -2,38 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useMe, useRuntime } from '../../../api';
 import { Badge, Button, Card, IconDisc, ProgressBar, Row, Stack, Text } from '../../../components';
 import { shareLink } from '../../../services/shareLink';
-
-const TEAMS_NEEDED = 2;
-
-function useSetupSteps({ venueCount, league }) {
-  const { serverUrl } = useRuntime();
-  const shareLeague = () => shareLink(league.name, `${serverUrl}/leagues/${league.id}`);
-  return [
-    { key: 'league', icon: 'trophy', isDone: Boolean(league), action: { to: '/admin/leagues/new' } },
-    {
-      key: 'registration',
-      icon: 'door-open',
-      isDone: Boolean(league) && league.status !== 'draft',
-      action: { to: `/admin/leagues/${league?.id}` },
-    },
-    { key: 'venues', icon: 'map-marker', isDone: venueCount > 0, action: { to: '/admin/venues' } },
-    {
-      key: 'teams',
-      icon: 'account-group',
-      isDone: league?.eligibleTeamCount >= TEAMS_NEEDED,
-      action: { onPress: shareLeague },
-    },
-    {
-      key: 'schedule',
-      icon: 'calendar-month',
-      isDone: false,
-      action: { to: `/admin/schedule?leagueId=${league?.id}` },
-    },
-  ];
-}
+import { listSetupSteps } from '../listSetupSteps';
 
 const SetupStep = ({ step, league, isCurrent }) => {
   const { t } = useTranslation();
+  const { serverUrl } = useRuntime();
+  const shareLeague = () => shareLink(league.name, `${serverUrl}/leagues/${league.id}`);
+  const action = step.key === 'teams' ? { onPress: shareLeague } : { to: step.path };
   const pendingTone = isCurrent ? 'accent' : 'muted';
   const values = { league: league?.name, minRoster: league?.minRoster, ready: league?.eligibleTeamCount };
   return (
@@ -46,7 +21,7 @@ const SetupStep = ({ step, league, isCurrent }) => {
         {isCurrent && (
           <>
             <Text tone="muted">{t(`tonight.setup.${step.key}.body`, values)}</Text>
-            <Button label={t(`tonight.setup.${step.key}.action`)} {...step.action} />
+            <Button label={t(`tonight.setup.${step.key}.action`)} {...action} />
           </>
         )}
       </Stack>
@@ -57,7 +32,7 @@ const SetupStep = ({ step, league, isCurrent }) => {
 
 const SetupGuide = ({ setup }) => {
   const { t } = useTranslation();
-  const steps = useSetupSteps(setup);
+  const steps = listSetupSteps(setup);
   const currentStep = steps.find(step => !step.isDone);
   const doneCount = steps.filter(step => step.isDone).length;
   const progress = t('tonight.setup.progress', { done: doneCount, total: steps.length });

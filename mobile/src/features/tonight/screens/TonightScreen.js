@@ -1,14 +1,14 @@
 import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
-import { Banner, Columns, Loaded, Screen, Skeleton } from '../../../components';
+import { Banner, Button, Columns, Loaded, Screen, Skeleton } from '../../../components';
+import QueuedWrites from '../../../components/QueuedWrites';
 import { useFormat } from '../../../i18n/useFormat';
 import { useLayout } from '../../../theme/useLayout';
 import { formatClosureCounts } from '../../closures/formatClosure';
-import QueuedWrites from '../../console/components/QueuedWrites';
+import DayPicker from '../../console/components/DayPicker';
 import { useDateParam } from '../../console/useDateParam';
 import Board from '../components/Board';
 import DayFigures from '../components/DayFigures';
-import DayPicker from '../components/DayPicker';
 import OptionalSetup from '../components/OptionalSetup';
 import QuickActions from '../components/QuickActions';
 import SearchButton from '../components/SearchButton';
@@ -21,6 +21,7 @@ const FULL_SEARCH_MIN_WIDTH = 1280;
 const DayOverview = ({ date, onChangeDate, tasks }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isWide } = useLayout();
   const board = useBoard(date);
   const taskList = (
     <Loaded read={tasks} skeleton={<Skeleton count={1} height={160} />}>
@@ -32,7 +33,11 @@ const DayOverview = ({ date, onChangeDate, tasks }) => {
     <>
       {(board.data || !board.error) && <DayFigures board={board.data} isToday={date === format.today()} />}
       <Columns side={taskList} sideWidth={290}>
-        <DayPicker date={date} onChange={onChangeDate} />
+        <DayPicker date={date} onChange={onChangeDate}>
+          {isWide && board.data?.games.length > 0 && (
+            <Button kind="quiet" icon="counter" label={t('tonight.scoreThisDay')} to={`/admin/scores?date=${date}`} />
+          )}
+        </DayPicker>
         {board.data?.closures.map(closure => (
           <Banner
             key={closure.id}
@@ -61,13 +66,12 @@ const TonightScreen = () => {
   const actions = (
     <>
       {isWide && <SearchButton isCompact={width < FULL_SEARCH_MIN_WIDTH} />}
-      <QuickActions date={date} />
+      {!setup && <QuickActions date={date} />}
     </>
   );
 
   return (
     <Screen
-      large
       title={date === format.today() ? t('common.menu.tonight') : upperFirst(format.day(date))}
       subtitle={upperFirst(format.longDate(date))}
       actions={actions}

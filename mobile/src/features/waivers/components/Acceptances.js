@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDownload } from '../../../api';
 import { EmptyState, PagedList, Pinnie, SearchField, Section, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import ExportButton from '../../console/components/ExportButton';
 import { useAcceptances } from '../waiversApi';
 
 const renderPlayer = player => (
@@ -34,7 +35,7 @@ const Acceptances = ({ waiver }) => {
   ];
 
   return (
-    <Section title={title} link={{ label: t('common.exportCsv'), onPress: exportCsv }}>
+    <Section title={title} aside={<ExportButton onPress={exportCsv} />}>
       <SearchField label={t('waivers.search')} onSearch={setSearchText} />
       <PagedList
         list={acceptances}

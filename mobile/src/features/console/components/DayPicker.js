@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, DatePicker, IconButton, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import { sizes } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 
-const DayPicker = ({ date, onChange }) => {
+/** Calls `onChange` with a date, or with null for today. `children` are aligned to the end of the row. */
+const DayPicker = ({ date, onChange, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { width } = useLayout();
   return (
     <Row>
       <IconButton
@@ -17,15 +19,16 @@ const DayPicker = ({ date, onChange }) => {
         label={t('tonight.previousDay')}
         onPress={() => onChange(addDays(date, -1))}
       />
-      <View style={isWide ? styles.widePicker : styles.picker}>
+      <View style={width >= sizes.narrow ? styles.widePicker : styles.picker}>
         <DatePicker label={t('tonight.day')} value={date} onChange={onChange} />
       </View>
       <IconButton filled icon="chevron-right" label={t('tonight.nextDay')} onPress={() => onChange(addDays(date, 1))} />
       {date !== format.today() && <Button kind="quiet" label={t('common.today')} onPress={() => onChange(null)} />}
+      {children && <View style={styles.end}>{children}</View>}
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ picker: { flex: 1 }, widePicker: { width: 180 } });
+const styles = StyleSheet.create({ picker: { flex: 1 }, widePicker: { width: 180 }, end: { marginLeft: 'auto' } });
 
 export default DayPicker;
