@@ -3,6 +3,7 @@ import { InvalidInput, badInput, noSession, notAllowed, notFound } from './error
 import { once } from './idempotency.js';
 import { countTry } from './rateLimit.js';
 import { toJsonSchema } from './reply.js';
+import { getCachedBody } from './replyCache.js';
 import { identify } from './sessions.js';
 import { perform, transact, transactAndRollBack } from './transaction.js';
 
@@ -88,6 +89,10 @@ export function addRoute(app, parts, route) {
           if (replySchema) return reply.serializeInput(value, replySchema);
           return route.download || route.redirect ? value : undefined;
         };
+        if (route.loadVersion) {
+          const loadVersion = () => route.loadVersion(ctx, input);
+          return getCachedBody(reply, { key: `${ctx.schoolId} ${request.url}`, loadVersion, createBody: work });
+        }
         return key ? once(ctx, key, `${method} ${request.url}`, work) : work();
       });
       return respond(route, reply, result);

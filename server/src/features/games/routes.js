@@ -7,6 +7,7 @@ import { createGame } from './createGame.js';
 import { listGames, loadGameDetail } from './queries.js';
 import { reopenGame, suspendGame } from './reopenGame.js';
 import { gameDetailReply, gameReply } from './replies.js';
+import { loadScheduleVersion } from './scheduleVersion.js';
 
 const filters = record({
   divisionId: id(),
@@ -36,6 +37,7 @@ export default [
     access: 'member',
     query: filters,
     reply: pageOf(gameReply),
+    loadVersion: (ctx, { query }) => loadScheduleVersion(ctx, query),
     run: (ctx, { query }) => listGames(ctx, query),
   },
   {
