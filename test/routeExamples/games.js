@@ -1,6 +1,6 @@
 export default {
   'GET /games': {
-    allowed: ['student', 'scorekeeper', 'otherAdmin'],
+    allowed: ['student', 'scorekeeper'],
     createRequest: ({ home, league }) => ({ sender: home.captain, query: { divisionId: league.divisionId } }),
   },
   'GET /games/:id': {

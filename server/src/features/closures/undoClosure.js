@@ -24,6 +24,11 @@ const IS_SLOT_TAKEN = sql`
       and tstzrange(other.starts_at, other.ends_at) && tstzrange(g.starts_at, g.ends_at)
   )`;
 
+// A team whose games are all cancelled can be moved to another division.
+const HAS_SAME_DIVISION = sql`(g.is_playoff or not exists (
+  select from teams where id in (g.home_team_id, g.away_team_id) and division_id <> g.division_id
+))`;
+
 /** The games that are still as the closure left them: not rescheduled, reopened, called off again or in a closed league. */
 const findUnchangedGames = (ctx, closure) =>
   selectClosureGames(ctx, closure.id)
@@ -32,6 +37,7 @@ const findUnchangedGames = (ctx, closure) =>
     .whereRef('g.startsAt', '=', 'cg.originalStartsAt')
     .where('g.statusReason', '=', closure.reason)
     .where('l.closedAt', 'is', null)
+    .where(HAS_SAME_DIVISION)
     .where(
       sql`not exists (
         select from closure_games later join closures c on c.id = later.closure_id

@@ -110,3 +110,13 @@ test('undo reopens a league that completed while one of its championships was ca
   await undoClosure(admin, closure);
   assert.equal(await getLeagueStatus(campus, league), 'active');
 });
+
+test('undo leaves a game cancelled when one of its teams moved to another division', async () => {
+  const { admin, league, home, game, callOff, loadGame } = await createGameDay(await server.campus());
+  const closure = await callOff({ status: 'cancelled' });
+  const divisions = [...league.divisions, { name: 'Second', maxTeams: 4 }];
+  const [, secondDivision] = (await admin.patch(`/leagues/${league.id}`, { divisions })).divisions;
+  await admin.post(`/teams/${home.id}/division`, { divisionId: secondDivision.id });
+  await undoClosure(admin, closure);
+  assert.equal((await loadGame(game)).status, 'cancelled');
+});

@@ -6,7 +6,7 @@ import { anyOf } from '../../platform/database.js';
 import { firstOr404 } from '../../platform/errors.js';
 import { page } from '../../platform/paging.js';
 import { playerColumns } from '../accounts/replies.js';
-import { visibleLeagues } from '../leagues/queries.js';
+import { divisionRow, visibleLeagues } from '../leagues/queries.js';
 import { mayScore } from './permissions.js';
 
 /** Returns SQL for the fields of `crestReply` as JSON. `row_to_json` takes less time than `json_build_object`. */
@@ -37,7 +37,7 @@ export function playedBy(userId) {
   return sql`(g.home_team_id = ${teamIds} or g.away_team_id = ${teamIds})`;
 }
 
-export function listGames(ctx, { divisionId, leagueId, teamId, mine, status, date, from, to, order, ...paging }) {
+export async function listGames(ctx, { divisionId, leagueId, teamId, mine, status, date, from, to, order, ...paging }) {
   const span = date ? dayBounds(date, ctx.school.timezone) : { from, to };
   const games = selectGames(ctx).where(eb =>
     eb.and(
@@ -52,7 +52,10 @@ export function listGames(ctx, { divisionId, leagueId, teamId, mine, status, dat
       ].filter(Boolean),
     ),
   );
-  return page(games, paging, { by: ['g.startsAt', 'g.id'], direction: order });
+  const gamePage = await page(games, paging, { by: ['g.startsAt', 'g.id'], direction: order });
+  // An unknown divisionId also gives an empty page, and must be a 404.
+  if (divisionId && !gamePage.items.length) await divisionRow(ctx, divisionId);
+  return gamePage;
 }
 
 export async function loadGameDetail(ctx, id) {

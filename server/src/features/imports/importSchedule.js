@@ -1,7 +1,8 @@
 import { MAX_IMPORTED_GAMES, parseSchedule, reconcileGames } from '@pinnie/rules/imports';
 import { DAY_MS, dayOf } from '@pinnie/rules/time';
 import { sql } from 'kysely';
-import { anyOf, updateMany } from '../../platform/database.js';
+import pick from 'lodash/pick.js';
+import { anyOf, insertMany, updateMany } from '../../platform/database.js';
 import { againstRule, tooLarge } from '../../platform/errors.js';
 import { logChange } from '../changeLog/logChange.js';
 import { settleGames } from '../games/settleGames.js';
@@ -70,6 +71,21 @@ async function storeResults(ctx, lines) {
     .execute();
 }
 
+const recordScoreWrites = (ctx, games) =>
+  insertMany(
+    ctx.db,
+    'scoreWrites',
+    games.map(game => ({
+      schoolId: ctx.schoolId,
+      gameId: game.id,
+      userId: ctx.user.id,
+      change: pick(game, RESULT_COLUMNS),
+      applied: true,
+      conflict: false,
+      madeAt: ctx.now,
+    })),
+  );
+
 /** Imports every line that is not excluded, or nothing if any of them has a problem. */
 export async function importSchedule(ctx, { file, ...choices }) {
   const rows = await readRows(ctx, file);
@@ -94,10 +110,12 @@ export async function importSchedule(ctx, { file, ...choices }) {
     newLines.map(line => ({ ...line, importedStartsAt: line.startsAt })),
   );
   await storeResults(ctx, resultLines);
-  const finishedIds = [
-    ...games.filter(game => game.status !== 'scheduled').map(game => game.id),
-    ...resultLines.map(line => line.gameId),
+  const finishedGames = [
+    ...games.filter(game => game.status !== 'scheduled'),
+    ...resultLines.map(line => ({ id: line.gameId, ...line.storedResult })),
   ];
+  await recordScoreWrites(ctx, finishedGames);
+  const finishedIds = finishedGames.map(game => game.id);
   await settleGames(ctx, finishedIds, { quiet: true });
 
   const counts = { gameCount: games.length, resultCount: finishedIds.length };

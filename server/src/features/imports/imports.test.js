@@ -116,6 +116,17 @@ test('an imported result counts in the standings', async () => {
   assert.deepEqual([leader.name, leader.points], ['Net Gains', 3]);
 });
 
+test("an imported result is in the game's score history", async () => {
+  const { campus, sendImport, listGames } = await createFixture();
+  await sendImport(createCsv('2027-02-16,19:00,Net Gains,Air Ballers,Court 1,21,18'));
+  const [game] = await listGames();
+  const { items } = await campus.admin.get(`/games/${game.id}/score-writes`);
+  assert.deepEqual(
+    items.map(({ change }) => [change.homeScore, change.awayScore]),
+    [[21, 18]],
+  );
+});
+
 test('a second import adds nothing, even after a game has moved', async () => {
   const { campus, sendImport, listGames } = await createFixture();
   await sendImport(readImportFixture('clean.csv'));
