@@ -3,11 +3,15 @@ import helmet from '@fastify/helmet';
 import files from '@fastify/static';
 import { notFound } from './errors.js';
 
+const SUBRESOURCE_URL = /^\/assets\/[\w.-]+\.(js|css|woff2)$/;
+const SUBRESOURCE_HEADERS = { 'x-content-type-options': 'nosniff', 'cross-origin-resource-policy': 'same-origin' };
+
 /** Serves the built web app, and its page for any address that the app routes itself. */
 export async function webApp(app, { root, publicUrl }) {
   const isBuilt = Boolean(root) && existsSync(root);
   const isHttps = publicUrl.startsWith('https:');
   await app.register(helmet, {
+    global: false,
     strictTransportSecurity: isHttps,
     contentSecurityPolicy: {
       directives: {
@@ -18,6 +22,11 @@ export async function webApp(app, { root, publicUrl }) {
         'connect-src': ["'self'", 'data:', 'blob:', publicUrl.replace(/^http/, 'ws')],
       },
     },
+  });
+  // Helmet's other headers apply only to documents, and are larger than most script chunks.
+  app.addHook('onRequest', async (request, reply) => {
+    if (SUBRESOURCE_URL.test(request.url)) reply.headers(SUBRESOURCE_HEADERS);
+    else await reply.helmet();
   });
 
   if (isBuilt) {
