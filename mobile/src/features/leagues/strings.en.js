@@ -8,6 +8,7 @@ export default {
   allSports: 'All sports',
   allTeams: 'All teams',
   noLeagues: 'No leagues are running',
+  noLeaguesYetBody: 'Leagues appear here as soon as the recreation office opens registration.',
   noLeaguesBody: 'New leagues appear here when registration opens. Choose a season to see past ones.',
   noMatches: 'No leagues match',
   noMatchesBody: 'Try another sport, season or search.',

@@ -8,6 +8,7 @@ export default {
   allSports: 'Todos',
   allTeams: 'Todos',
   noLeagues: 'No hay ligas en curso',
+  noLeaguesYetBody: 'Las ligas aparecen aquí en cuanto la oficina de recreación abre la inscripción.',
   noLeaguesBody: 'Las nuevas ligas aparecen aquí al abrir la inscripción. Elige una temporada para ver las anteriores.',
   noMatches: 'Ninguna liga coincide',
   noMatchesBody: 'Prueba con otro deporte, temporada o búsqueda.',

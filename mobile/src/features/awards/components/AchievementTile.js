@@ -26,7 +26,7 @@ const AchievementTile = ({ achievement, onSelect }) => {
       {progress > 0 ? (
         <AchievementProgress achievement={achievement} />
       ) : (
-        <Text variant="caption" tone="muted" align="center">
+        <Text variant={earnedAt ? 'caption' : 'label'} tone="muted" align="center">
           {caption}
         </Text>
       )}

@@ -18,7 +18,9 @@ const HonorList = ({ honors }) => {
           to={`/trophies/${honor.leagueId}`}
           start={<HonorMedal icon={honor.icon} tier={honor.tier} />}
           title={honor.title}
-          subtitle={[honor.leagueName, honor.season, formatHonorValue(honor, format)].filter(Boolean).join(' · ')}
+          subtitle={[`${honor.leagueName} · ${honor.season}`, formatHonorValue(honor, format)]
+            .filter(Boolean)
+            .join('\n')}
         />
       ))}
     </List>

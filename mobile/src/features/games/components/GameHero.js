@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   matchup: { width: '100%', maxWidth: sizes.narrow, alignSelf: 'center' },
   team: { flex: 1, justifyContent: 'space-between' },
   crest: { paddingTop: space.xxl, paddingBottom: space.xs },
-  versus: { alignSelf: 'center', paddingHorizontal: space.xs },
+  versus: { alignSelf: 'center', paddingHorizontal: space.md },
 });
 
 export default GameHero;

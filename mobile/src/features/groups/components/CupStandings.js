@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Pinnie, Stack, Table, Text } from '../../../components';
+import { Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import TeamLabel from '../../standings/components/TeamLabel';
 
 export const getGroupPath = (groupId, { year, currentYear }) =>
   year === currentYear ? `/groups/${groupId}` : `/groups/${groupId}?year=${year}`;
@@ -18,19 +19,7 @@ const CupStandings = ({ cup, groups = cup.items }) => {
   const { t } = useTranslation();
   const format = useFormat();
 
-  const renderName = group => (
-    <>
-      <Pinnie name={group.name} color={group.color} />
-      <Stack gap="none" grow>
-        <Text variant="strong" lines={2}>
-          {group.name}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {t(`groups.kinds.${group.kind}`)}
-        </Text>
-      </Stack>
-    </>
-  );
+  const renderName = group => <TeamLabel team={group} note={t(`groups.kinds.${group.kind}`)} />;
   const formatAdjustment = ({ adjustmentPoints }) => (adjustmentPoints ? format.signed(adjustmentPoints) : '–');
   const createColumn = (key, width, options) => ({
     key,

@@ -33,13 +33,16 @@ const LeaderboardsScreen = () => {
       icons={
         <IconButton icon="help-circle-outline" tone="muted" label={t('leaderboards.helpTitle')} onPress={showHelp} />
       }
-      footer={list.data && <MyRank ranking={list.data} metric={metric} />}
+      footer={
+        list.data &&
+        (list.data.playerCount > 0 || list.data.me.cardPrivate) && <MyRank ranking={list.data} metric={metric} />
+      }
     >
       <Loaded read={filters} skeleton={<PodiumSkeleton />}>
         {() => (
           <>
             <Stack gap="none">
-              <ScopeFilters scope={scope} />
+              {scope.seasonNames.length > 0 && <ScopeFilters scope={scope} />}
               <Tabs options={metrics} value={metric.value} onChange={setMetricValue} />
             </Stack>
             <Ranking list={list} metric={metric} empty={empty} />

@@ -6,6 +6,7 @@ import { Button, EmptyState, Grid, PagedList, Screen, Section, Skeleton } from '
 import { useNow } from '../../../utils/useNow';
 import LeagueCard from '../components/LeagueCard';
 import LeagueFilters from '../components/LeagueFilters';
+import { useFilterOptions } from '../leaguesApi';
 import { useLeagueSearch } from '../useLeagueSearch';
 
 const SECTIONS = ['registering', 'running', 'upcoming', 'complete'];
@@ -34,20 +35,24 @@ const LeagueBrowserScreen = () => {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const { leagues, filters, isFiltered } = useLeagueSearch(['open', 'active', 'playoffs']);
+  const hasNoLeagues = useFilterOptions().data?.seasons.length === 0;
+  const emptyAction = isAdmin
+    ? { label: t('leagues.newLeague'), to: '/admin/leagues/new' }
+    : { kind: 'secondary', label: t('awards.actions.classes'), to: '/fitness' };
   const emptyState = isFiltered ? (
     <EmptyState title={t('leagues.noMatches')} body={t('leagues.noMatchesBody')} />
   ) : (
     <EmptyState
       icon="trophy-outline"
       title={t('leagues.noLeagues')}
-      body={t('leagues.noLeaguesBody')}
-      action={isAdmin && { label: t('leagues.newLeague'), to: '/admin/leagues/new' }}
+      body={t(hasNoLeagues ? 'leagues.noLeaguesYetBody' : 'leagues.noLeaguesBody')}
+      action={emptyAction}
     />
   );
 
   return (
     <Screen title={t('leagues.title')} icons={<Button kind="quiet" label={t('teams.join.enterCode')} to="/join" />}>
-      <LeagueFilters filters={filters} />
+      {(!hasNoLeagues || isFiltered) && <LeagueFilters filters={filters} />}
       <PagedList list={leagues} empty={emptyState} skeleton={<Skeleton height={136} />}>
         {items => <LeagueSections leagues={items} />}
       </PagedList>

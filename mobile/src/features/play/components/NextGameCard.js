@@ -21,25 +21,25 @@ const NextGameCard = ({ game }) => {
     <Card highlight style={styles.card}>
       <Tap to={`/games/${game.id}`} style={styles.link}>
         <Glow opacity={0.1} />
-        <Row spread>
+        <Row>
           {isLive ? <GameStatusBadge status={game.status} /> : <Badge label={format.when(game.startsAt)} />}
-          <Row gap="xs" style={styles.venue}>
-            <Icon name="map-marker" size={14} tone="muted" />
-            <Text variant="caption" tone="muted" lines={1}>
-              {getVenueName(game)}
+          <Stack gap="none" align="flex-end" grow>
+            <Row gap="xs" style={styles.venue}>
+              <Icon name="map-marker" size={14} tone="muted" />
+              <Text variant="label" lines={1}>
+                {getVenueName(game)}
+              </Text>
+            </Row>
+            <Text variant="caption" tone={stage ? 'accent' : 'muted'} align="right" lines={2}>
+              {[game.leagueName, stage].filter(Boolean).join(' · ')}
             </Text>
-          </Row>
+          </Stack>
         </Row>
         <Row align="flex-start">
           <TeamCrest side="home" {...crestProps} />
-          <Stack gap="none" align="center" style={styles.center}>
-            <Text variant={isLive ? 'figure' : 'heading'} tone={isLive ? 'text' : 'muted'}>
-              {isLive ? `${game.homeScore}–${game.awayScore}` : t('games.versus')}
-            </Text>
-            <Text variant="caption" tone={stage ? 'accent' : 'muted'} align="center" lines={2}>
-              {stage || game.leagueName}
-            </Text>
-          </Stack>
+          <Text variant={isLive ? 'figure' : 'heading'} tone={isLive ? 'text' : 'muted'} style={styles.center}>
+            {isLive ? `${game.homeScore}–${game.awayScore}` : t('games.versus')}
+          </Text>
           <TeamCrest side="away" {...crestProps} />
         </Row>
       </Tap>
@@ -51,8 +51,8 @@ const NextGameCard = ({ game }) => {
 const styles = StyleSheet.create({
   card: { flexGrow: 0 },
   link: { gap: space.md },
-  venue: { flexShrink: 1 },
-  center: { alignSelf: 'center', maxWidth: '26%' },
+  venue: { maxWidth: '100%' },
+  center: { marginTop: space.xl },
 });
 
 export default NextGameCard;

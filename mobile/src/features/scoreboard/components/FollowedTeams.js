@@ -16,10 +16,10 @@ const FollowedTeam = ({ team }) => {
         <Tap to={`/teams/${team.id}`} style={styles.link}>
           <Pinnie name={team.name} color={team.color} size={36} />
           <Stack gap="none" grow>
-            <Text variant="heading" lines={1}>
+            <Text variant="heading" lines={2}>
               {team.name}
             </Text>
-            <Text variant="caption" tone="muted" lines={1}>
+            <Text variant="caption" tone="muted" lines={2}>
               {format.record(team)} · {team.leagueName}
             </Text>
           </Stack>
