@@ -8,7 +8,7 @@ import Stack from './Stack';
 import Text from './Text';
 
 const ScreenHeader = ({ title, eyebrow, subtitle, badge, icons, actions, large }) => {
-  const { isWide, width } = useLayout();
+  const { isWide, isCompact } = useLayout();
   return (
     <Stack>
       <Row gap="xs" style={styles.bar}>
@@ -40,7 +40,7 @@ const ScreenHeader = ({ title, eyebrow, subtitle, badge, icons, actions, large }
       </Row>
       {!isWide && actions && (
         <Row wrap>
-          <StretchContext value={width < sizes.narrow}>{actions}</StretchContext>
+          <StretchContext value={isCompact}>{actions}</StretchContext>
         </Row>
       )}
     </Stack>

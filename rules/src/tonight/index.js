@@ -5,6 +5,8 @@ import uniqBy from 'lodash/uniqBy.js';
 import { venueKey } from '../games/index.js';
 import { HOUR_MS, MINUTE_MS, clockOf } from '../time/index.js';
 
+export { markOffHours } from './offHours.js';
+
 /** Whether `game` should have a result by `now`, and has none. */
 export const isScoreMissing = (game, now) =>
   ['scheduled', 'in_progress'].includes(game.status) &&

@@ -2,7 +2,7 @@ export default {
   player: 'Jugador',
   search: 'Buscar por nombre o correo',
   sport: 'Deporte',
-  allSports: 'Todos los deportes',
+  allSports: 'Todo deporte',
   filter: 'Filtro',
   status: 'Estado',
   sortOrder: 'Orden',

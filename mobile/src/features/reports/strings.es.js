@@ -1,5 +1,5 @@
 export default {
-  subtitle: 'Elige una cifra para verla por temporada y deporte',
+  subtitle: 'Elige una cifra para ver sus gráficos',
   printTitle: '{{school}}: informe de participación',
   allSeasons: 'Histórico',
   allSports: 'Todo deporte',

@@ -1,6 +1,6 @@
 export default {
   title: 'Schedule builder',
-  subtitle: 'Published games by week. Choose a league to print or export it.',
+  subtitle: 'Published games. Pick a league to print or export.',
   plan: 'Plan a season',
   import: 'Import',
   league: 'League',

@@ -1,6 +1,6 @@
 export default {
   title: 'Calendario',
-  subtitle: 'Partidos publicados por semana. Elige una liga para imprimirla o exportarla.',
+  subtitle: 'Partidos publicados. Elige una liga para exportarla.',
   plan: 'Planificar temporada',
   import: 'Importar',
   league: 'Liga',

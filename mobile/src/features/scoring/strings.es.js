@@ -16,7 +16,7 @@ export default {
   printAll: 'Imprimir planillas',
   grid: {
     hints: {
-      enter: { key: 'Intro', action: 'avanzar y finalizar' },
+      enter: { key: 'Enter', action: 'avanzar y finalizar' },
       forfeit: { key: 'F', action: 'este equipo no se presentó' },
       arrows: { key: 'Arriba, Abajo', action: 'cambiar de partido' },
       escape: { key: 'Esc', action: 'borrar' },

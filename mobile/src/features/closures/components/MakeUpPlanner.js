@@ -14,7 +14,7 @@ const DEFAULT_OPTIONS = { firstDate: null, lastDate: null, venues: [] };
 
 const Proposals = ({ proposals, unplacedGames, onAccept, onEditOptions }) => {
   const { t } = useTranslation();
-  const Actions = useLayout().isWide ? Row : Stack;
+  const Actions = useLayout().isCompact ? Stack : Row;
   const [excludedIds, setExcludedIds] = useState([]);
   const slots = proposals
     .filter(({ game }) => !excludedIds.includes(game.id))

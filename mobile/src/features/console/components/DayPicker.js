@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, DatePicker, IconButton, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { sizes } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 
 /** Calls `onChange` with a date, or with null for today. `children` are aligned to the end of the row. */
 const DayPicker = ({ date, onChange, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width } = useLayout();
+  const { isCompact } = useLayout();
   return (
     <Row>
       <IconButton
@@ -19,7 +18,7 @@ const DayPicker = ({ date, onChange, children }) => {
         label={t('tonight.previousDay')}
         onPress={() => onChange(addDays(date, -1))}
       />
-      <View style={width >= sizes.narrow ? styles.widePicker : styles.picker}>
+      <View style={isCompact ? styles.picker : styles.widePicker}>
         <DatePicker label={t('tonight.day')} value={date} onChange={onChange} />
       </View>
       <IconButton filled icon="chevron-right" label={t('tonight.nextDay')} onPress={() => onChange(addDays(date, 1))} />

@@ -68,7 +68,7 @@ const ClassActions = ({ fitnessClass }) => {
   return (
     <>
       <Button kind="danger" label={t('fitness.cancelClass')} onPress={() => setOpenSheet('cancel')} />
-      <Button icon="pencil" label={t('fitness.editClass')} onPress={() => setOpenSheet('edit')} />
+      <Button icon="pencil-outline" label={t('fitness.editClass')} onPress={() => setOpenSheet('edit')} />
       {openSheet === 'cancel' && <CancelClassSheet fitnessClass={fitnessClass} onClose={closeSheet} />}
       {openSheet === 'edit' && <EditClassSheet fitnessClass={fitnessClass} onClose={closeSheet} />}
     </>

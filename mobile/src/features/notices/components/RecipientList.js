@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, EmptyState, List, PagedList, PlayerRow, Stack } from '../../../components';
+import { useLayout } from '../../../theme/useLayout';
 import { useRecipients } from '../staffNoticesApi';
 
 const EMAIL_TONES = { none: 'muted', waiting: 'info', sent: 'win', failed: 'loss' };
@@ -17,6 +18,7 @@ const DeliveryBadges = ({ recipient }) => {
 
 const RecipientList = ({ noticeId, filter }) => {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const recipients = useRecipients(noticeId, filter);
   return (
     <PagedList
@@ -29,7 +31,7 @@ const RecipientList = ({ noticeId, filter }) => {
             <PlayerRow
               key={recipient.userId}
               player={recipient}
-              subtitle={recipient.email}
+              subtitle={(!isCompact || recipient.emailState === 'failed') && recipient.email}
               end={<DeliveryBadges recipient={recipient} />}
               highlight={false}
               to={`/admin/players/${recipient.userId}`}

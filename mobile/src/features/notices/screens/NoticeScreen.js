@@ -13,9 +13,9 @@ import { useNotice, useNoticeWrites } from '../staffNoticesApi';
 const NoticeFigures = ({ notice }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { isCompact } = useLayout();
   return (
-    <Grid columns={isWide ? 4 : 2}>
+    <Grid columns={isCompact ? 2 : 4}>
       <StatTile label={t('notices.history.recipients')} value={format.number(notice.recipientCount)} />
       <StatTile
         label={t('notices.history.read')}

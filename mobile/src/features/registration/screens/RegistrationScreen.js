@@ -3,7 +3,8 @@ import { ROSTER_STATES } from '@pinnie/rules/registration';
 import countBy from 'lodash/countBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Grid, Loaded, Row, Section, StatTile, Text } from '../../../components';
+import { Button, Card, Grid, Loaded, Row, Section, Stack, StatTile, Text } from '../../../components';
+import { StretchContext } from '../../../components/Button';
 import { useFormat } from '../../../i18n/useFormat';
 import { useLayout } from '../../../theme/useLayout';
 import { useNow } from '../../../utils/useNow';
@@ -19,13 +20,14 @@ const Summary = ({ league, registration }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { isWide } = useLayout();
+  const { isCompact } = useLayout();
   const remindTeams = useRemindTeams(league.id);
   const teamCounts = countBy(registration.teams, 'rosterState');
+  const Toolbar = isCompact ? Stack : Row;
   const remindLabel = t('registration.remindAll', { count: teamCounts.short ?? 0 });
   return (
     <>
-      <Grid columns={isWide ? 4 : 2}>
+      <Grid columns={isCompact ? 2 : 4}>
         {ROSTER_STATES.map(state => (
           <StatTile
             key={state}
@@ -40,19 +42,23 @@ const Summary = ({ league, registration }) => {
           note={t('registration.waitlistNote')}
         />
       </Grid>
-      <Row wrap spread>
-        <Text tone="muted">{describeRegistration(league, now, t, format)}</Text>
+      <Toolbar gap="sm">
+        <Text tone="muted" grow={!isCompact}>
+          {describeRegistration(league, now, t, format)}
+        </Text>
         <Row wrap>
-          <Button
-            kind="secondary"
-            label={t('registration.freeAgents')}
-            to={`/admin/leagues/${league.id}/free-agents`}
-          />
-          {teamCounts.short > 0 && isRosterOpen(league, now) && (
-            <Button icon="bell-ring-outline" label={remindLabel} onPress={() => remindTeams(remindLabel)} />
-          )}
+          <StretchContext value={isCompact}>
+            <Button
+              kind="secondary"
+              label={t('registration.freeAgents')}
+              to={`/admin/leagues/${league.id}/free-agents`}
+            />
+            {teamCounts.short > 0 && isRosterOpen(league, now) && (
+              <Button icon="bell-ring-outline" label={remindLabel} onPress={() => remindTeams(remindLabel)} />
+            )}
+          </StretchContext>
         </Row>
-      </Row>
+      </Toolbar>
     </>
   );
 };

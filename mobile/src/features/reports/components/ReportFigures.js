@@ -2,27 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Grid, StatTile } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { colors, sizes, tint } from '../../../theme/theme';
+import { colors, tint } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { FIGURE_FIELDS, formatField } from '../reportFields';
 
 const SINGLE_ROW_MIN_WIDTH = 1360;
 
-function getColumnCount(width) {
+function getColumnCount({ width, isCompact }) {
   if (width >= SINGLE_ROW_MIN_WIDTH) return FIGURE_FIELDS.length;
-  return width >= sizes.narrow ? 3 : 2;
+  return isCompact ? 2 : 3;
 }
 
 /** Pressing a figure selects the charted field. With a `season`, each figure is compared with the season before it. */
 const ReportFigures = ({ report, season, selectedField, onSelect }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width } = useLayout();
+  const columnCount = getColumnCount(useLayout());
   const previous = report.seasons[report.seasons.findIndex(({ name }) => name === season) - 1];
 
   return (
     <View role="radiogroup" aria-label={t('reports.chartField')}>
-      <Grid columns={getColumnCount(width)}>
+      <Grid columns={columnCount}>
         {FIGURE_FIELDS.map(field => (
           <StatTile
             key={field}

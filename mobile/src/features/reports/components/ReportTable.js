@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, List, ListRow, Row, Stack, Table, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { sizes, space } from '../../../theme/theme';
+import { space } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { TABLE_FIELDS, formatField } from '../reportFields';
 
@@ -44,11 +44,11 @@ const ExpandableRow = ({ row, fields, summaryField, isSelected }) => {
 const ReportTable = ({ table, rows, summaryField, selectedKey }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width } = useLayout();
+  const { isCompact } = useLayout();
   const fields = TABLE_FIELDS[table];
   const isSelected = row => getRowKey(row) === selectedKey;
 
-  if (width < sizes.narrow) {
+  if (isCompact) {
     return (
       <List>
         {rows.map(row => (

@@ -7,13 +7,13 @@ const MAX_BARS = { wide: 7, narrow: 4 };
 
 const SeasonChart = ({ seasons, field }) => {
   const format = useFormat();
-  const { isWide } = useLayout();
-  const bars = seasons.slice(isWide ? -MAX_BARS.wide : -MAX_BARS.narrow).map(season => ({
+  const { isCompact } = useLayout();
+  const bars = seasons.slice(isCompact ? -MAX_BARS.narrow : -MAX_BARS.wide).map(season => ({
     label: season.name,
     value: season[field] ?? 0,
     text: formatField(season, field, format),
   }));
-  return <BarChart bars={bars} height={isWide ? 200 : 120} />;
+  return <BarChart bars={bars} height={isCompact ? 120 : 200} />;
 };
 
 export default SeasonChart;

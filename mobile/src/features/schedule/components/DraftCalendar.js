@@ -46,7 +46,7 @@ const DivisionFilter = ({ divisions, value, onChange }) => {
 const DraftCalendar = ({ editor, problems, shownDate, onShowDate, panels }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide, width } = useLayout();
+  const { isWide, isCompact, width } = useLayout();
   const { draft, board, slotsByDivision, now } = editor;
   const [divisionId, setDivisionId] = useState(null);
 
@@ -67,7 +67,7 @@ const DraftCalendar = ({ editor, problems, shownDate, onShowDate, panels }) => {
   const date = week.dates.find(candidate => candidate >= shownDate) ?? week.dates[0];
   const [first, last] = [week.dates[0] ?? weekStart, week.dates.at(-1) ?? weekStart].map(format.shortDate);
   const range = first === last ? first : t('schedule.dateRange', { first, last });
-  const shownGrid = isWide ? week : selectDay(week, date);
+  const shownGrid = isCompact ? selectDay(week, date) : week;
   const hasSideColumn = width >= SIDE_COLUMN_MIN_WINDOW_WIDTH;
   const side = hasSideColumn && (
     <>
@@ -98,7 +98,9 @@ const DraftCalendar = ({ editor, problems, shownDate, onShowDate, panels }) => {
         {board.divisions.length > 1 && (
           <DivisionFilter divisions={board.divisions} value={divisionId} onChange={setDivisionId} />
         )}
-        {!isWide && date && <DateRail label={t('schedule.day')} days={week.dates} value={date} onChange={onShowDate} />}
+        {isCompact && date && (
+          <DateRail label={t('schedule.day')} days={week.dates} value={date} onChange={onShowDate} />
+        )}
       </Stack>
       <Columns side={side} sideWidth={SIDE_WIDTH}>
         {shownGrid.rows.length ? (

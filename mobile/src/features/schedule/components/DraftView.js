@@ -17,10 +17,12 @@ import ProblemsPanel from './ProblemsPanel';
 import SelectionBar from './SelectionBar';
 import UnplacedPanel from './UnplacedPanel';
 
+const LABELED_ACTIONS_MIN_WIDTH = 1280;
+
 /** `onFinish` is called just before the draft is published, discarded or replaced. */
 const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, width } = useLayout();
   const { generateDraft, publishDraft } = useDraftWrites(draft);
   const editor = useDraftEditor(draft, context);
   const { board, now, selectedGame } = editor;
@@ -64,11 +66,16 @@ const DraftView = ({ draft, context, onPlan, onFinish, ...menuActions }) => {
   );
   const undoProps = { icon: 'undo', label: t('common.undo'), disabled: !editor.canUndo, onPress: editor.undoEdit };
   const generateProps = { icon: 'autorenew', label: t('schedule.generateAgain'), onPress: generateAgain };
+  const importProps = { icon: 'file-upload-outline', label: t('schedule.import'), to: '/admin/schedule/import' };
   const wideActions = (
     <>
-      <Button kind="secondary" {...undoProps} />
-      <Button kind="secondary" icon="file-upload-outline" label={t('schedule.import')} to="/admin/schedule/import" />
-      <Button kind="secondary" {...generateProps} />
+      {[undoProps, importProps, generateProps].map(props =>
+        width >= LABELED_ACTIONS_MIN_WIDTH ? (
+          <Button key={props.icon} kind="secondary" {...props} />
+        ) : (
+          <IconButton key={props.icon} filled {...props} />
+        ),
+      )}
       {publishButton}
     </>
   );

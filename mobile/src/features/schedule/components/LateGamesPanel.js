@@ -4,7 +4,7 @@ import { Row, Text } from '../../../components';
 import { colors, space } from '../../../theme/theme';
 import Panel from './Panel';
 
-const LONGEST_BAR_PERCENT = 50;
+const LONGEST_BAR_PERCENT = 42;
 
 /** `histogram` maps a number of late games to the number of teams that have that many. */
 const LateGamesPanel = ({ histogram }) => {

@@ -18,7 +18,7 @@ const MAX_ROOMY_COLUMNS = 2;
 const WeekGrid = ({ week, editor, problems }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const { fontScale } = useWindowDimensions();
   const { board, selectedGame, selectGameId, getDropRefusal, dropGame } = editor;
   const { drag, pointer, areaRef, panHandlers, setPressedGame } = useGridDrag(week.rows, dropGame);
@@ -59,7 +59,7 @@ const WeekGrid = ({ week, editor, problems }) => {
 
   return (
     <Card gap="xs" role="group" aria-label={t('schedule.calendar')} style={styles.card}>
-      {isWide && (
+      {!isCompact && (
         <Row gap="none" style={styles.header}>
           {week.dates.map(date => (
             <Text key={date} variant="strong" grow style={styles.dayName}>

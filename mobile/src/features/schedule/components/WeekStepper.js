@@ -5,7 +5,7 @@ import { useLayout } from '../../../theme/useLayout';
 /** `previous` and `next` are the start dates of the neighboring weeks, or undefined at either end. */
 const WeekStepper = ({ title, previous, next, onChange }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   return (
     <Row gap="md">
       <IconButton
@@ -15,7 +15,7 @@ const WeekStepper = ({ title, previous, next, onChange }) => {
         disabled={!previous}
         onPress={() => onChange(previous)}
       />
-      <Text variant="heading" level={2} align="center" grow={!isWide} aria-live="polite">
+      <Text variant={isCompact ? 'lead' : 'heading'} level={2} align="center" grow={!isWide} aria-live="polite">
         {title}
       </Text>
       <IconButton

@@ -7,12 +7,12 @@ import Keypad from './Keypad';
 
 const CheckInControls = ({ scoresheet, selectedSide, onSelectSide, onForfeit, onStart }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isCompact } = useLayout();
   const isScheduled = scoresheet.status === 'scheduled';
   const otherSide = SIDES.find(side => side !== selectedSide);
   const hasCheckIns = side => listTeamPlayers(scoresheet, side).some(player => player.checkedIn);
   // A phone shows one roster at a time, so the second team is easy to skip.
-  const isOtherTeamNext = !isWide && isScheduled && hasCheckIns(selectedSide) && !hasCheckIns(otherSide);
+  const isOtherTeamNext = isCompact && isScheduled && hasCheckIns(selectedSide) && !hasCheckIns(otherSide);
   return (
     <>
       {isOtherTeamNext && (

@@ -29,7 +29,7 @@ const TEAM_PANELS = { checkIn: CheckInPanel, scoring: ScoringPanel, sportsmanshi
 const ScoresheetEditor = ({ storedScoresheet }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const printScoresheets = usePrintScoresheets();
   const editor = useScoreEditor(storedScoresheet);
   const { scoresheet } = editor;
@@ -42,8 +42,8 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
 
   const tab = TABS.includes(tabParam) ? tabParam : defaultTab;
   const TeamPanel = TEAM_PANELS[tab];
-  const PanelLayout = isWide ? Row : Stack;
-  const visibleSides = isWide || tab === 'sportsmanship' ? SIDES : [selection.side];
+  const PanelLayout = isCompact ? Stack : Row;
+  const visibleSides = !isCompact || tab === 'sportsmanship' ? SIDES : [selection.side];
   const isScorable = !isCalledOff(scoresheet) && scoresheet.status !== 'forfeit';
   const controls = isScorable && (
     <ScoreControls
@@ -65,7 +65,7 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
   const headerIcons = (
     <Row>
       <Stack gap="xs" align="flex-end">
-        <GameStatusBadge status={scoresheet.status} />
+        {scoresheet.status !== 'scheduled' && <GameStatusBadge status={scoresheet.status} />}
         <WaitingBadge record={getGameRecord(scoresheet.id)} />
       </Stack>
       <HeaderButton
@@ -101,9 +101,9 @@ const ScoresheetEditor = ({ storedScoresheet }) => {
         {tab === 'history' ? (
           <ScoreHistory scoresheet={scoresheet} onRestored={editor.resetEdits} />
         ) : (
-          <PanelLayout gap="md" align={isWide ? 'flex-start' : 'stretch'}>
+          <PanelLayout gap="md" align={isCompact ? 'stretch' : 'flex-start'}>
             {visibleSides.map(side => (
-              <Stack key={side} gap="sm" grow={isWide}>
+              <Stack key={side} gap="sm" grow={!isCompact}>
                 <TeamPanel
                   editor={editor}
                   side={side}

@@ -16,6 +16,7 @@ import {
   WaitingBadge,
   confirm,
 } from '../../../components';
+import { useLayout } from '../../../theme/useLayout';
 import PlayerSearch from '../../players/components/PlayerSearch';
 import AppointmentSheet, { formatLeague } from '../components/AppointmentSheet';
 import { createRemovalWrite, getStaffRecord, useOptimisticMembers, useStaff } from '../staffApi';
@@ -23,10 +24,15 @@ import { createRemovalWrite, getStaffRecord, useOptimisticMembers, useStaff } fr
 const StaffRow = ({ member, leagues, isLastAdmin, onEdit }) => {
   const { t } = useTranslation();
   const send = useSend();
+  const { isCompact } = useLayout();
   const isSelf = useMe().id === member.userId;
   const name = member.displayName;
   const assignedLeagues = member.role === 'admin' ? [] : leagues.filter(league => member.leagueIds.includes(league.id));
-  const details = [member.email, ...assignedLeagues.map(formatLeague), isLastAdmin && t('staff.lastAdmin')];
+  const details = [
+    !isCompact && member.email,
+    ...assignedLeagues.map(formatLeague),
+    isLastAdmin && t('staff.lastAdmin'),
+  ];
 
   async function removeMember() {
     const isConfirmed = await confirm({
@@ -47,7 +53,12 @@ const StaffRow = ({ member, leagues, isLastAdmin, onEdit }) => {
       action={
         !isLastAdmin && (
           <>
-            <IconButton icon="pencil" tone="muted" label={t('staff.edit', { name })} onPress={() => onEdit(member)} />
+            <IconButton
+              icon="pencil-outline"
+              tone="muted"
+              label={t('staff.edit', { name })}
+              onPress={() => onEdit(member)}
+            />
             <IconButton icon="account-remove" tone="loss" label={t('staff.remove', { name })} onPress={removeMember} />
           </>
         )

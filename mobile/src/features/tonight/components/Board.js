@@ -1,6 +1,6 @@
 import { getClosureWindow } from '@pinnie/rules/closures';
 import { HOUR_MS } from '@pinnie/rules/time';
-import { buildBoard, splitBoard } from '@pinnie/rules/tonight';
+import { buildBoard, markOffHours, splitBoard } from '@pinnie/rules/tonight';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +10,11 @@ import { colors, radius, tint } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { useNow } from '../../../utils/useNow';
 import { useVenues } from '../../venues/venuesApi';
-import { markOffHours } from '../markOffHours';
 import BoardTile from './BoardTile';
 
 const DEFAULT_COLUMN_COUNT = 4;
 const HOUR_COLUMN_WIDTH = 48;
-const VENUE_COLUMN_MIN_WIDTH = 176;
+const VENUE_COLUMN_MIN_WIDTH = 172;
 
 const HourLabel = ({ hour, now, ...props }) => {
   const format = useFormat();
@@ -103,7 +102,7 @@ const BoardAgenda = ({ rows, now }) =>
 const Board = ({ board }) => {
   const { t } = useTranslation();
   const { zone } = useFormat();
-  const { isWide } = useLayout();
+  const { isCompact } = useLayout();
   const now = useNow();
   const venues = useVenues().data?.items;
   const layout = useMemo(() => {
@@ -123,7 +122,7 @@ const Board = ({ board }) => {
       />
     );
   }
-  return isWide ? <BoardGrids layout={layout} now={now} /> : <BoardAgenda {...layout} now={now} />;
+  return isCompact ? <BoardAgenda {...layout} now={now} /> : <BoardGrids layout={layout} now={now} />;
 };
 
 const styles = StyleSheet.create({

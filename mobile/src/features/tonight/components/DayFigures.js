@@ -2,14 +2,13 @@ import { isCalledOff, isFinished } from '@pinnie/rules/games';
 import { useTranslation } from 'react-i18next';
 import { Grid, StatTile } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { sizes } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 
 /** Renders dashes while `board` is undefined, so that the layout does not shift when the day changes. */
 const DayFigures = ({ board, isToday }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide, width } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const { games, checkIns, missingScores, forfeitRates = [] } = board ?? {};
   const countGames = predicate => games?.filter(predicate).length;
   const [currentSeason, previousSeason] = forfeitRates;
@@ -36,7 +35,7 @@ const DayFigures = ({ board, isToday }) => {
   const getTileProps = key => ({ label: t(`tonight.figures.${key}`), note: notes ? notes[key] : t('common.loading') });
 
   return (
-    <Grid columns={width >= sizes.narrow ? 4 : 2} gap={isWide ? 'lg' : 'md'}>
+    <Grid columns={isCompact ? 2 : 4} gap={isWide ? 'lg' : 'md'}>
       <StatTile
         {...getTileProps('games')}
         label={t(isToday ? 'tonight.figures.gamesTonight' : 'tonight.figures.games')}

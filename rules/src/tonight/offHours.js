@@ -1,6 +1,6 @@
-import { venueKey } from '@pinnie/rules/games';
-import { clockOf, dayOf } from '@pinnie/rules/time';
-import { getMinuteRange, getOpenRanges } from '@pinnie/rules/venues';
+import { venueKey } from '../games/index.js';
+import { clockOf, dayOf } from '../time/index.js';
+import { getMinuteRange, getOpenRanges } from '../venues/index.js';
 
 const MINUTES_PER_HOUR = 60;
 
