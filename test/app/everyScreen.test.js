@@ -8,6 +8,13 @@ const listReads = (runtime, status) =>
     .filter(read => read.status === status)
     .map(read => read.originalArgs.address);
 
+/** Ignores covered screens, which keep their skeletons because their reads are paused. */
+function hasSkeleton(node) {
+  if (typeof node === 'string') return false;
+  if (Array.isArray(node)) return node.some(hasSkeleton);
+  return node.props.testID === 'skeleton' || (!node.props['aria-hidden'] && hasSkeleton(node.children ?? []));
+}
+
 /** Lists strings outside a `<Text>`, which a browser displays but a phone rejects. */
 function listBareStrings(node) {
   if (typeof node === 'string') return [node];
@@ -30,7 +37,10 @@ afterEach(() => console.error.mockRestore());
 test.each(config.demoScreens)('$pattern renders the demo campus with native components', async ({ path, email }) => {
   const logError = jest.spyOn(console, 'error');
   const runtime = await launchApp(config.realOrigin, path, { email, password: DEMO_PASSWORD });
-  await waitFor(() => expect(listReads(runtime, 'pending')).toEqual([]));
+  await waitFor(() => {
+    expect(listReads(runtime, 'pending')).toEqual([]);
+    expect(hasSkeleton(screen.toJSON())).toBe(false);
+  });
   const tree = screen.toJSON();
 
   expect(listReads(runtime, 'rejected')).toEqual([]);

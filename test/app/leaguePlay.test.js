@@ -11,7 +11,12 @@ async function openPlayBeforeGame() {
   const { home, game } = await campus.matchup({ game: { startsAt: getStartTime('19:00'), venue: '' } });
   await launchApp(config.realOrigin, '/play', home.captain);
   await screen.findAllByText(/7:00 PM/);
-  return { getStartTime, updateGame: change => campus.admin.patch(`/games/${game.id}`, change), game };
+  return {
+    getStartTime,
+    updateGame: change => campus.admin.patch(`/games/${game.id}`, change),
+    game,
+    captain: home.captain,
+  };
 }
 
 test('a student signs in and reaches the Play tab', async () => {
@@ -22,6 +27,12 @@ test('a student signs in and reaches the Play tab', async () => {
   await fillField('Password', student.password);
   await pressButton('Sign in');
   expect(await screen.findByText('No teams yet – browse leagues')).toBeOnTheScreen();
+});
+
+test('a Spanish account sees game times in the Spanish format', async () => {
+  const { captain } = await openPlayBeforeGame();
+  await captain.patch('/me', { language: 'es' });
+  expect((await screen.findAllByText(/19:00/))[0]).toBeOnTheScreen();
 });
 
 test("acceptance check 12: an admin's change of a game time appears in the phone app", async () => {

@@ -26,6 +26,7 @@ function validateBody(schema, body) {
 }
 
 function runRoute(state, route, request) {
+  if (!route) throw notFound();
   const user = authenticate(state, route.access, request);
   const body = route.schema && validateBody(route.schema, request.body);
   const runHandler = () => route.handle({ state, user, body, params: request.params, query: request.query });
@@ -80,9 +81,7 @@ export async function startMemoryServer(adminCredentials) {
     requestLog = [];
     return failures;
   });
-  app.setNotFoundHandler(() => {
-    throw notFound();
-  });
+  app.setNotFoundHandler((request, reply) => handleRequest(`${request.method} ${request.url}`, request, reply));
   app.setErrorHandler((error, _request, reply) => {
     const { status, body } = errorReply(error, translatorFor('en'), {});
     return reply.code(status).send(body);
