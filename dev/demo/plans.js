@@ -63,7 +63,13 @@ export const LEAGUE_PLANS = [
     isGroupLeague: true,
     isLive: true,
   }),
-  plan('hockey', 'Floor Hockey', 'hockey', 3, { venues: ['MAC Gym'], divisions: { Open: 7 }, night: 3, maya: true }),
+  plan('hockey', 'Floor Hockey', 'hockey', 3, {
+    venues: ['MAC Gym'],
+    divisions: { Open: 7 },
+    night: 3,
+    maya: true,
+    firstTeamForm: 'LWW',
+  }),
   plan('kickball', 'Co-Rec Kickball', 'kickball', 8, {
     venues: ['Diamond 1'],
     divisions: { Open: 8 },

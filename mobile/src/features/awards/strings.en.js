@@ -1,6 +1,8 @@
 export default {
   achievement: 'Achievement',
   trophies: 'Trophies',
+  latestTrophies_one: 'Latest trophy',
+  latestTrophies_other: 'Latest trophies',
   trophyCase: 'Trophy case',
   honors: 'Season honors',
   honorValues: {

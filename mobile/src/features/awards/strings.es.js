@@ -1,6 +1,8 @@
 export default {
   achievement: 'Logro',
   trophies: 'Trofeos',
+  latestTrophies_one: 'Último trofeo',
+  latestTrophies_other: 'Últimos trofeos',
   trophyCase: 'Vitrina',
   honors: 'Distinciones de temporada',
   honorValues: {

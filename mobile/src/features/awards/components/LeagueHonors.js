@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
-import { List, ListRow, Section } from '../../../components';
+import { Card, Grid, ListRow, Section } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { formatHonorValue } from '../awardText';
 import HonorMedal from './HonorMedal';
@@ -18,16 +18,17 @@ const LeagueHonors = ({ honors }) => {
   const rows = uniqBy(honors, honor => (honor.code === 'runnerUp' ? honor.teamId : honor.id));
   return (
     <Section title={t('awards.honors')}>
-      <List>
+      <Grid>
         {rows.map(honor => (
-          <ListRow
-            key={honor.id}
-            {...describeHolder(honor, t)}
-            start={<HonorMedal icon={honor.icon} tier={honor.tier} size={40} />}
-            subtitle={[honor.title, formatHonorValue(honor, format)].filter(Boolean).join(' · ')}
-          />
+          <Card key={honor.id} flush>
+            <ListRow
+              {...describeHolder(honor, t)}
+              start={<HonorMedal icon={honor.icon} tier={honor.tier} size={40} />}
+              subtitle={[honor.title, formatHonorValue(honor, format)].filter(Boolean).join(' · ')}
+            />
+          </Card>
         ))}
-      </List>
+      </Grid>
     </Section>
   );
 };

@@ -19,7 +19,7 @@ const StarterAchievements = ({ userId }) => {
           <AchievementProgressCard
             key={achievement.code}
             achievement={achievement}
-            to={MEASURE_LINKS[achievement.measure]?.path ?? '/leagues'}
+            to={MEASURE_LINKS[achievement.measure].path}
           />
         ))}
       </Grid>

@@ -4,6 +4,7 @@ import { Banner, Button, Columns, IconDisc, List, ListRow, Loaded, Skeleton, Tab
 import { useParam } from '../../../navigation';
 import { useLayout } from '../../../theme/useLayout';
 import AchievementGrid from '../../awards/components/AchievementGrid';
+import LatestTrophies from '../../awards/components/LatestTrophies';
 import NearestAchievement from '../../awards/components/NearestAchievement';
 import TrophyCase from '../../awards/components/TrophyCase';
 import ActivityTab from './ActivityTab';
@@ -62,6 +63,7 @@ const LoadedProfile = ({ card }) => {
           to={`/me/compare?with=${card.userId}`}
         />
       )}
+      {isWide && tab !== 'trophies' && <LatestTrophies userId={card.userId} />}
     </>
   );
   return (

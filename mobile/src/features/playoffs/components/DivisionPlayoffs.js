@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsAdmin } from '../../../api';
 import { EmptyState, Loaded } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLeagueTrophies } from '../../awards/awardsApi';
+import LeagueHonors from '../../awards/components/LeagueHonors';
 import { describePlayoffs } from '../../leagues/descriptions';
 import { useBrackets } from '../playoffsApi';
 import Bracket from './Bracket';
@@ -21,13 +23,19 @@ const NoBracket = ({ league }) => {
   );
 };
 
+const SeasonHonors = ({ leagueId }) => <LeagueHonors honors={useLeagueTrophies(leagueId).data?.honors ?? []} />;
+
 const DivisionPlayoffs = ({ league, division }) => (
-  <Loaded read={useBrackets(league.id)}>
-    {({ items }) => {
-      const bracket = items.find(({ id }) => id === division.bracketId);
-      return bracket ? <Bracket bracket={bracket} league={league} /> : <NoBracket league={league} />;
-    }}
-  </Loaded>
+  <>
+    {' '}
+    <Loaded read={useBrackets(league.id)}>
+      {({ items }) => {
+        const bracket = items.find(({ id }) => id === division.bracketId);
+        return bracket ? <Bracket bracket={bracket} league={league} /> : <NoBracket league={league} />;
+      }}
+    </Loaded>
+    {league.status === 'complete' && <SeasonHonors leagueId={league.id} />}
+  </>
 );
 
 export default DivisionPlayoffs;
