@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { addMinutes } from '@pinnie/rules/time';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { CompiledQuery, sql } from 'kysely';
@@ -76,18 +77,39 @@ function readClaims(settings, accessToken) {
   }
 }
 
-// Read on every request, so that a removed role or an ended session takes effect at once.
-const WHO = `
-  select u.id, u.role, u.language, u.display_name, u.school_id, c.name as school_name, c.timezone,
+// Read on every request, so that a removed role or an ended session takes effect at once. The subquery hides the
+// array's length from the planner, which would otherwise replan the statement for every short array.
+const SESSIONS_SQL = `
+  select s.id as session_id, u.id, u.role, u.language, u.display_name, u.school_id, c.name as school_name, c.timezone,
     s.generation, s.previous_hash is not null as in_handover
   from sessions s join users u on u.id = s.user_id left join schools c on c.id = u.school_id
-  where s.id = $1`;
+  where s.id = any((select $1::uuid[])::uuid[])`;
+
+const pendingBatches = new WeakMap();
+
+async function executeBatch(db, sessionIds) {
+  await setImmediate();
+  pendingBatches.delete(db);
+  const { rows } = await db.executeQuery(CompiledQuery.raw(SESSIONS_SQL, [sessionIds]));
+  return new Map(rows.map(row => [row.sessionId, row]));
+}
+
+/** Requests that arrive in the same event loop iteration share one query, which starts after the last of them. */
+async function loadSession(db, sessionId) {
+  if (!pendingBatches.has(db)) {
+    const sessionIds = [];
+    pendingBatches.set(db, { sessionIds, rowsBySessionId: executeBatch(db, sessionIds) });
+  }
+  const batch = pendingBatches.get(db);
+  batch.sessionIds.push(sessionId);
+  return (await batch.rowsBySessionId).get(sessionId);
+}
 
 /** Who holds an access token: `{ user, school, sessionId, language }`. */
 export async function identify({ db, settings, clock }, accessToken) {
   const { sid, gen, exp } = readClaims(settings, accessToken);
   if (exp * 1000 <= clock.now()) throw noSession();
-  const [row] = (await db.executeQuery(CompiledQuery.raw(WHO, [sid]))).rows;
+  const row = await loadSession(db, sid);
   if (!row) throw noSession();
   if (row.inHandover && row.generation === gen) {
     await db
