@@ -1,8 +1,8 @@
-import { SIDES } from '@pinnie/rules/games';
+import { GAME_STATUSES, SIDES } from '@pinnie/rules/games';
 import { dayBounds } from '@pinnie/rules/time';
 import { sql } from 'kysely';
+import intersection from 'lodash/intersection.js';
 import uniq from 'lodash/uniq.js';
-import { anyOf } from '../../platform/database.js';
 import { firstOr404 } from '../../platform/errors.js';
 import { page } from '../../platform/paging.js';
 import { playerColumns } from '../accounts/replies.js';
@@ -37,6 +37,12 @@ export function playedBy(userId) {
   return sql`(g.home_team_id = ${teamIds} or g.away_team_id = ${teamIds})`;
 }
 
+/** A condition on `g`. The statuses are literals, because a cached plan can use a partial index only with those. */
+function matchStatuses(statuses) {
+  const literals = intersection(GAME_STATUSES, statuses).map(status => sql.lit(status));
+  return literals.length ? sql`g.status in (${sql.join(literals)})` : sql`false`;
+}
+
 export async function listGames(ctx, { divisionId, leagueId, teamId, mine, status, date, from, to, order, ...paging }) {
   const span = date ? dayBounds(date, ctx.school.timezone) : { from, to };
   const games = selectGames(ctx).where(eb =>
@@ -46,7 +52,7 @@ export async function listGames(ctx, { divisionId, leagueId, teamId, mine, statu
         leagueId && eb('g.leagueId', '=', leagueId),
         teamId && eb('g.homeTeamId', '=', teamId).or('g.awayTeamId', '=', teamId),
         mine && playedBy(ctx.user.id),
-        status && eb('g.status', '=', anyOf(status.split(','))),
+        status && matchStatuses(status.split(',')),
         span.from && eb('g.startsAt', '>=', span.from),
         span.to && eb('g.startsAt', '<', span.to),
       ].filter(Boolean),

@@ -35,12 +35,13 @@ test('a cached schedule shows a renamed team', async () => {
 test("an admin's cached schedule of a draft league is not sent to a student", async () => {
   const { league, loadGames } = await createCachedSchedule();
   await server.db.updateTable('leagues').set({ status: 'draft' }).where('id', '=', league.id).execute();
-  assert.deepEqual([(await loadGames(campus.admin)).length, await loadGames()], [1, []]);
+  assert.equal((await loadGames(campus.admin)).length, 1);
+  await assert.rejects(loadGames(), /: 404 /);
 });
 
 test('a cached schedule is not sent to another school', async () => {
   const { loadGames } = await createCachedSchedule();
-  assert.deepEqual(await loadGames((await server.campus()).admin), []);
+  await assert.rejects(loadGames((await server.campus()).admin), /: 404 /);
 });
 
 test("one player's own games are not sent to another", async () => {

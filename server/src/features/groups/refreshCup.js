@@ -1,7 +1,12 @@
 import { DEFAULT_CUP_POINTS, computeCupEntries, getCupYear } from '@pinnie/rules/groups';
 import { sql } from 'kysely';
+import difference from 'lodash/difference.js';
+import differenceBy from 'lodash/differenceBy.js';
+import differenceWith from 'lodash/differenceWith.js';
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { anyOf, insertMany } from '../../platform/database.js';
 
@@ -63,25 +68,47 @@ async function computeEntries(ctx, leagueIds, getPointsTable) {
   });
 }
 
+const STORED_LINES = sql`(
+  select json_agg(line) from (select game_id as "gameId", kind, points from cup_points where team_id = e.team_id) line
+)`.as('lines');
+
+const loadStoredEntries = (ctx, leagueIds) =>
+  ctx.db
+    .selectFrom('cupEntries as e')
+    .selectAll()
+    .select(STORED_LINES)
+    .where('leagueId', '=', anyOf(leagueIds))
+    .execute();
+
+const sortLines = entry => ({ ...entry, lines: sortBy(entry.lines, 'gameId', 'kind') });
+const isSameEntry = (a, b) => a.teamId === b.teamId && isEqual(sortLines(a), sortLines(b));
+
+/** Writes only the entries that differ, since one result changes few of a league's teams. */
+async function replaceChangedEntries({ db, schoolId }, storedEntries, entries) {
+  const changedEntries = differenceWith(entries, storedEntries, isSameEntry);
+  const outdatedEntries = differenceBy(storedEntries, difference(entries, changedEntries), 'teamId');
+  const entryRows = changedEntries.map(entry => omit(entry, 'lines'));
+  const lineRows = changedEntries.flatMap(({ teamId, lines }) => lines.map(line => ({ ...line, schoolId, teamId })));
+  await db
+    .deleteFrom('cupEntries')
+    .where('teamId', '=', anyOf(outdatedEntries.map(entry => entry.teamId)))
+    .execute();
+  await insertMany(db, 'cupEntries', entryRows);
+  await insertMany(db, 'cupPoints', lineRows);
+}
+
 /** Recomputes the cup entries, point lines and totals that derive from `leagueIds`. The caller must hold `lockPlay`. */
 export async function refreshCup(ctx, leagueIds) {
   const { schoolId } = ctx;
   const getPointsTable = await loadPointsTables(ctx);
   const entries = await computeEntries(ctx, leagueIds, getPointsTable);
-  const previousEntries = await ctx.db
-    .deleteFrom('cupEntries')
-    .where('leagueId', '=', anyOf(leagueIds))
-    .returning('year')
-    .execute();
-  const years = uniq([...previousEntries, ...entries].map(({ year }) => year));
+  const storedEntries = await loadStoredEntries(ctx, leagueIds);
+  const years = uniq([...storedEntries, ...entries].map(({ year }) => year));
   if (!years.length) return;
 
-  const entryRows = entries.map(entry => omit(entry, 'lines'));
-  const lineRows = entries.flatMap(({ teamId, lines }) => lines.map(line => ({ ...line, schoolId, teamId })));
+  await replaceChangedEntries(ctx, storedEntries, entries);
   // Storing an inherited table isolates this year from later edits to the year that it was inherited from.
   const tableRows = years.map(year => ({ schoolId, year, points: getPointsTable(year) }));
-  await insertMany(ctx.db, 'cupEntries', entryRows);
-  await insertMany(ctx.db, 'cupPoints', lineRows);
   await insertMany(ctx.db, 'cupTables', tableRows, sql`on conflict do nothing`);
   await refreshCupTotals(ctx, years);
 }

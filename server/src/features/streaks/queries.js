@@ -34,7 +34,7 @@ function loadWeeks({ db, schoolId, school, now }, userIds) {
         json_agg((
           select ${localSunday} from games
           where school_id = ${schoolId} and status = 'final'
-            and starts_at >= (week + 7)::timestamp at time zone ${school.timezone}
+            and starts_at >= (week + 7)::timestamp at time zone ${school.timezone} and starts_at <= ${now}
           order by starts_at limit 1
         )) filter (where next_week is distinct from week + 7) as game_weeks
       from weeks group by user_id`,
