@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsShown } from '../navigation/ShownContext';
 import { useIsSlow } from '../utils/useAfterDelay';
 import Banner from './Banner';
 import Button from './Button';
@@ -11,7 +12,8 @@ import Stack from './Stack';
 const Loaded = ({ read, skeleton = <Skeleton />, children }) => {
   const { t } = useTranslation();
   const { data, error } = read;
-  const isSlow = useIsSlow(data === undefined && !error);
+  // A covered screen skips its reads. Its spinner would render on every frame and starve lazily loaded screens.
+  const isSlow = useIsSlow(useIsShown() && data === undefined && !error);
   const retry = { label: t('common.retry'), kind: 'secondary', onPress: () => read.refetch() };
 
   if (data !== undefined) {
