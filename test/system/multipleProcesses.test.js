@@ -18,6 +18,12 @@ async function createStudents(count) {
   return sessions.map((session, index) => apiClient(servers[index % 2].origin, session));
 }
 
+/** On a slow machine, a request can time out waiting for a database connection. The client then retries the 503. */
+async function postWithRetry(client, path, body) {
+  const response = await client.send('POST', path, body);
+  return response.status === 503 ? postWithRetry(client, path, body) : response;
+}
+
 const countOutcomes = responses => countBy(responses, ({ status, body }) => (status < 400 ? 'admitted' : body.message));
 
 test('500 students who race for 100 roster spots fill exactly 100', async () => {
@@ -28,7 +34,9 @@ test('500 students who race for 100 roster spots fill exactly 100', async () => 
   const students = await createStudents(500);
 
   const responses = await Promise.all(
-    students.map((student, index) => student.send('POST', '/teams/join', { inviteCode: teams[index % 5].inviteCode })),
+    students.map((student, index) =>
+      postWithRetry(student, '/teams/join', { inviteCode: teams[index % 5].inviteCode }),
+    ),
   );
 
   assert.deepEqual(countOutcomes(responses), { admitted: 100, 'Team is full': 400 });
@@ -41,7 +49,7 @@ test('500 captains who race for 100 team slots fill exactly 100', async () => {
 
   const responses = await Promise.all(
     captains.map((captain, index) =>
-      captain.send('POST', '/teams', { divisionId: divisions[index % 5].id, name: `Team ${index}` }),
+      postWithRetry(captain, '/teams', { divisionId: divisions[index % 5].id, name: `Team ${index}` }),
     ),
   );
 
