@@ -25,7 +25,8 @@ export function createRuntime({ serverUrl, createPushService, SignInExtras }) {
   const userId = () => store.getState().session.user?.id;
   const refresh = createRefresher(store);
 
-  const http = createHttp(serverUrl, isReachable => connection.setReachable(isReachable));
+  const abortController = new AbortController();
+  const http = createHttp(serverUrl, isReachable => connection.setReachable(isReachable), abortController.signal);
   const session = createSession({ http, credentials, tabs, onUser });
   const connection = createConnection({ store, serverUrl, probe: () => http.get('/health'), onBack: catchUp });
   const live = createLive({ serverUrl, getToken: session.accessToken });
@@ -96,6 +97,7 @@ export function createRuntime({ serverUrl, createPushService, SignInExtras }) {
     appStateSubscription.remove();
     live.close();
     connection.stop();
+    abortController.abort();
     refresh.cancel();
     persistor.pause();
     // Also clears the timers that evict unused responses.

@@ -1,4 +1,5 @@
-import { afterEach } from '@jest/globals';
+import { setMaxListeners } from 'node:events';
+import { afterAll, afterEach } from '@jest/globals';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../mobile/App';
@@ -12,6 +13,8 @@ import { campusOf, enter } from '../support/campus';
 export const config = JSON.parse(process.env.APP_TEST_CONFIG);
 
 configure({ asyncUtilTimeout: 60_000 });
+// Every request in flight listens to one AbortSignal, and Node warns above 10 listeners.
+setMaxListeners(100);
 
 let runtime = null;
 
@@ -62,3 +65,6 @@ afterEach(async () => {
   // The store notifies its subscribers on the next frame, which must run before Jest's teardown.
   await new Promise(requestAnimationFrame);
 });
+
+// One round trip lets the last socket finish its closing handshake before the worker exits.
+afterAll(async () => (await fetch(`${config.realOrigin}/api/health`)).text());

@@ -22,12 +22,13 @@ const unreachable = code => new ApiError({ status: 0, code, message: i18next.t(`
 const isStranger = response =>
   GATEWAY_FAULTS.includes(response.status) || /^text\/html/.test(response.headers['content-type']);
 
-/** The one axios client. `onReachable(boolean)` hears how every call went. */
-export function createHttp(serverUrl, onReachable) {
+/** The one axios client. `onReachable(boolean)` is called after every request, and `signal` aborts them all. */
+export function createHttp(serverUrl, onReachable, signal) {
   const http = create({
     baseURL: `${serverUrl}/api`,
     timeout: TIMEOUT_MS,
     validateStatus: null,
+    signal,
     // Otherwise a timeout and an aborted request share one error code.
     transitional: { clarifyTimeoutError: true },
   });
