@@ -8,6 +8,8 @@ import { loadHistories } from './histories.js';
 import { syncAwards } from './syncAwards.js';
 
 export const BATCH_SIZE = 500;
+// Bounds memory: every game and award of each player in a batch is loaded at once.
+const HISTORY_BATCH_SIZE = 100;
 
 /**
  * Serializes transactions that recompute the same player. A pick does not hold `lockPlay`, and without this lock it
@@ -34,7 +36,7 @@ export async function refreshPlayers(ctx, userIds, options = {}) {
   const permanentCodes = achievements.filter(({ measure }) => MEASURES[measure].isPermanent).map(({ code }) => code);
   const isRevocable = award => !award.isManual && !permanentCodes.includes(award.code);
 
-  for (const batch of chunk(userIds, BATCH_SIZE)) {
+  for (const batch of chunk(userIds, HISTORY_BATCH_SIZE)) {
     const histories = await loadHistories(ctx, batch);
     const storedAwards = histories.flatMap(history => history.awards);
     const computedAwards = histories.flatMap(history =>
