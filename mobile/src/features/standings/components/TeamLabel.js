@@ -5,7 +5,7 @@ const TeamLabel = ({ team, note }) => (
   <>
     <Pinnie name={team.name} color={team.color} size={26} />
     <Stack gap="none" grow>
-      <Text variant="strong" lines={2}>
+      <Text variant="strong" lines={3}>
         {team.name}
       </Text>
       {Boolean(note) && (
