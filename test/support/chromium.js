@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens each context without a browser window and so is faster.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(folder =>
-    NAMES.map(name => path.join(folder, name)),
+  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
   );
   const found = process.env.CHROMIUM_PATH || candidates.find(existsSync);
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');

@@ -13,6 +13,7 @@ export function watchForErrors(page, errors) {
 export async function accessibilityFaults(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   return violations
