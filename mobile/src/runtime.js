@@ -86,6 +86,10 @@ export function createRuntime({ serverUrl, createPushService, SignInExtras }) {
 
   live.on('changed', refresh);
   live.on('connect', catchUp);
+  // NetInfo does not report every outage, so a dropped socket also triggers a check.
+  live.on('disconnect', reason => {
+    if (reason !== 'io client disconnect') connection.checkReachability();
+  });
   const stopHearing = tabs.onMessage(hearTab);
   // A suspended app misses socket events, and the socket takes seconds to notice that it was closed.
   const appStateSubscription = AppState.addEventListener('change', appState => appState === 'active' && catchUp());

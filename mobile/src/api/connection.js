@@ -11,12 +11,12 @@ export function createConnection({ store, serverUrl, probe, onBack }) {
   let timer;
   let isStopped = false;
   const isOffline = () => store.getState().connection.isOffline;
-  const check = () => probe().catch(() => {});
+  const checkReachability = () => probe().catch(() => {});
 
   function setReachable(isReachable) {
     if (isStopped) return;
     clearTimeout(timer);
-    if (!isReachable) timer = setTimeout(check, PROBE_MS);
+    if (!isReachable) timer = setTimeout(checkReachability, PROBE_MS);
     if (isOffline() !== isReachable) return;
     store.dispatch(offlineSet(!isReachable));
     if (isReachable) onBack();
@@ -29,12 +29,13 @@ export function createConnection({ store, serverUrl, probe, onBack }) {
   });
   const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) setReachable(false);
-    else if (isOffline()) check();
+    else if (isOffline()) checkReachability();
   });
 
   return {
     isOffline,
     setReachable,
+    checkReachability,
     stop() {
       isStopped = true;
       clearTimeout(timer);
